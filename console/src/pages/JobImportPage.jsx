@@ -1,0 +1,3 @@
+export function JobImportPage() {
+  return null;
+}
