@@ -1,0 +1,43 @@
+import { spawn } from 'node:child_process';
+import path from 'node:path';
+
+import { BUILD_CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { isRunning, isUrlReady, runProgram, stopProcess, waitUntil } from './processes';
+
+async function buildBinary(packagePath, binaryName) {
+  const binaryPath = path.join(BUILD_CACHE_DIRECTORY, 'bin', binaryName);
+  await runProgram('go', ['build', '-o', binaryPath, packagePath], { cwd: SERVER_DIRECTORY });
+  return binaryPath;
+}
+
+/** Builds the server's dev entry, which stores files and mail in a directory, and returns the binary's path. */
+export function buildDevServer() {
+  return buildBinary('./dev', 'fielddispatch-dev');
+}
+
+export function buildProductionServer() {
+  return buildBinary('./cmd/fielddispatch', 'fielddispatch');
+}
+
+/**
+ * Runs `serve` and resolves once the server is ready.
+ *
+ * @param {object} options
+ * @param {string} options.binaryPath
+ * @param {Record<string, string>} options.env The server's settings; `LISTEN_ADDR` is required.
+ * @param {'inherit' | number} options.output Where the log goes: this terminal or a file descriptor.
+ */
+export async function startServerProcess({ binaryPath, env, output }) {
+  const url = `http://${env.LISTEN_ADDR}`;
+  const child = spawn(binaryPath, ['serve'], { env: { ...process.env, ...env }, stdio: ['ignore', output, output] });
+  try {
+    await waitUntil(`the server at ${url} is ready`, () => {
+      if (!isRunning(child)) throw new Error(`The server at ${url} exited with code ${child.exitCode}`);
+      return isUrlReady(`${url}/readyz`);
+    });
+  } catch (error) {
+    await stopProcess(child);
+    throw error;
+  }
+  return { url, child, stop: (signal) => stopProcess(child, signal) };
+}
