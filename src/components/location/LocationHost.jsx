@@ -1,0 +1,3 @@
+export function LocationHost() {
+  return null;
+}

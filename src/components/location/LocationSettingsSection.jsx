@@ -1,0 +1,3 @@
+export function LocationSettingsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShiftToggle() {
+  return null;
+}

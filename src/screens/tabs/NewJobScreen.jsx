@@ -1,0 +1,3 @@
+export function NewJobScreen() {
+  return null;
+}
