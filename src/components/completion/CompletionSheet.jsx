@@ -1,0 +1,3 @@
+export function CompletionSheet() {
+  return null;
+}

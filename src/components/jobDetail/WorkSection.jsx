@@ -1,0 +1,3 @@
+export function WorkSection({ children }) {
+  return children;
+}

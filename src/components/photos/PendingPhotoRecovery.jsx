@@ -1,0 +1,3 @@
+export function PendingPhotoRecovery() {
+  return null;
+}
