@@ -151,6 +151,7 @@ paths:
   /sync/outbox:
     post:
       operationId: pushOutbox
+      x-handler-validates-body: true
       tags: [worker]
       summary: Apply outbox entries exactly once
       description: An invalid entry is rejected alone. A replay returns the stored result.
@@ -166,6 +167,8 @@ paths:
   /jobs/{id}/photos:
     post:
       operationId: uploadPhoto
+      x-handler-validates-body: true
+      x-max-body-mib: 11
       tags: [worker]
       summary: Upload a photo
       description: Idempotent by `id`. 404, 409 and 422 are final, and their `code` is a RejectionReason. 503 means that file storage is unavailable.
@@ -194,6 +197,8 @@ paths:
   /jobs/{id}/signature:
     post:
       operationId: uploadSignature
+      x-handler-validates-body: true
+      x-max-body-mib: 11
       tags: [worker]
       summary: Upload a signature
       description: Idempotent by `id`. 404, 409 and 422 are final, and their `code` is a RejectionReason. 503 means that file storage is unavailable.
@@ -234,6 +239,7 @@ paths:
   /location/pings:
     post:
       operationId: createPings
+      x-handler-validates-body: true
       tags: [worker]
       summary: Store location pings
       description: An invalid ping is skipped. A replay changes nothing.
@@ -241,7 +247,11 @@ paths:
         required: true
         content:
           application/json:
-            schema: { type: array, maxItems: 1000, items: { $ref: '#/components/schemas/LocationPing' } }
+            schema:
+              type: array
+              maxItems: 1000
+              items: { $ref: '#/components/schemas/LocationPing' }
+              x-go-type: '[]json.RawMessage'
       responses:
         '200':
           description: OK
@@ -472,6 +482,8 @@ paths:
   /dispatch/job-imports:
     post:
       operationId: importJobs
+      x-handler-validates-body: true
+      x-max-body-mib: 20
       tags: [dispatcher]
       summary: Preview or import a CSV file of at most 20 MiB
       description: All new rows are imported, or none. Rows that were imported before are skipped.
@@ -796,6 +808,7 @@ components:
         isActive: { type: boolean }
 
     TeamMember:
+      x-go-type: composedTeamMember
       allOf:
         - { $ref: '#/components/schemas/Worker' }
         - type: object
@@ -949,7 +962,15 @@ components:
         label: { type: string, minLength: 1, maxLength: 500 }
         options: { type: array, maxItems: 1000, items: { type: string, minLength: 1, maxLength: 500 } }
         required: { type: boolean }
-        maxLength: { type: integer, minimum: 1, maximum: 5000, nullable: true }
+        maxLength:
+          type: integer
+          minimum: 1
+          maximum: 5000
+          nullable: true
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         position: { type: integer, minimum: 0, maximum: 100000 }
         isArchived: { type: boolean }
 
@@ -1000,6 +1021,10 @@ components:
           maximum: 99999999
           description: In the minor unit of the currency.
         taxRatePct:
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
           type: string
           description: Decimal from 0 to 100. Null means the default rate of the organization.
           nullable: true
@@ -1062,6 +1087,7 @@ components:
           description: The `version` of the latest change by a dispatcher; 0 if there was none.
 
     Job:
+      x-go-type: composedJob
       allOf:
         - { $ref: '#/components/schemas/JobHeader' }
         - type: object
@@ -1095,12 +1121,14 @@ components:
           description: Whether the assignee's phone has confirmed the latest change by a dispatcher. False if the job is unassigned.
 
     JobSummary:
+      x-go-type: composedJobSummary
       allOf:
         - { $ref: '#/components/schemas/JobHeader' }
         - { $ref: '#/components/schemas/JobDelivery' }
         - { type: object, required: [rejectedChangeCount], properties: { rejectedChangeCount: { type: integer } } }
 
     DispatchJob:
+      x-go-type: composedDispatchJob
       allOf:
         - { $ref: '#/components/schemas/Job' }
         - { $ref: '#/components/schemas/JobDelivery' }
@@ -1167,31 +1195,84 @@ components:
         scheduledStart: { type: string, format: date-time }
         durationMin: { type: integer, minimum: 1, maximum: 10080 }
         assigneeId: { type: string, format: uuid, nullable: true }
-        fieldValues:
-          type: array
-          items:
-            type: object
-            required: [fieldKey, value]
-            properties:
-              fieldKey: { type: string }
-              value: { type: string, maxLength: 5000, nullable: true }
+        fieldValues: { type: array, items: { $ref: '#/components/schemas/FieldValueCreate' } }
+
+    FieldValueCreate:
+      type: object
+      required: [fieldKey, value]
+      properties:
+        fieldKey: { type: string }
+        value: { type: string, maxLength: 5000, nullable: true }
 
     JobUpdate:
       type: object
       additionalProperties: false
       properties:
         customerName: { type: string, minLength: 1, maxLength: 500 }
-        contactPhone: { type: string, maxLength: 500, nullable: true }
-        contactEmail: { type: string, maxLength: 500, nullable: true }
+        contactPhone:
+          type: string
+          maxLength: 500
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        contactEmail:
+          type: string
+          maxLength: 500
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         address: { type: string, minLength: 1, maxLength: 500 }
-        town: { type: string, maxLength: 500, nullable: true }
-        postcode: { type: string, maxLength: 500, nullable: true }
-        lat: { type: number, format: double, minimum: -90, maximum: 90, nullable: true }
-        lng: { type: number, format: double, minimum: -180, maximum: 180, nullable: true }
+        town:
+          type: string
+          maxLength: 500
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        postcode:
+          type: string
+          maxLength: 500
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        lat:
+          type: number
+          format: double
+          minimum: -90
+          maximum: 90
+          nullable: true
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        lng:
+          type: number
+          format: double
+          minimum: -180
+          maximum: 180
+          nullable: true
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         description: { type: string, maxLength: 5000 }
         scheduledStart: { type: string, format: date-time }
         durationMin: { type: integer, minimum: 1, maximum: 10080 }
-        assigneeId: { type: string, format: uuid, nullable: true }
+        assigneeId:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         status: { type: string, enum: [assigned, completed, cancelled] }
 
     NoteCreate:
@@ -1493,6 +1574,7 @@ components:
         recordId: { type: string, format: uuid, description: "The record's id; the job's id for `fieldValue`." }
         op: { $ref: '#/components/schemas/OutboxOperation' }
         payload:
+          x-go-type: json.RawMessage
           anyOf:
             - { $ref: '#/components/schemas/JobDetails' }
             - { $ref: '#/components/schemas/JobChangesPayload' }
@@ -1509,12 +1591,14 @@ components:
         changes:
           type: object
           description: Keyed by a property of JobDetails.
-          additionalProperties:
-            type: object
-            required: [oldValue, newValue]
-            properties:
-              oldValue: { nullable: true }
-              newValue: { nullable: true }
+          additionalProperties: { $ref: '#/components/schemas/PropertyChange' }
+
+    PropertyChange:
+      type: object
+      required: [oldValue, newValue]
+      properties:
+        oldValue: { nullable: true }
+        newValue: { nullable: true }
 
     FieldValuePayload:
       type: object
@@ -1569,7 +1653,11 @@ components:
           type: string
           description: A cursor of another epoch applies nothing and gets 412.
           nullable: true
-        entries: { type: array, maxItems: 200, items: { $ref: '#/components/schemas/OutboxEntry' } }
+        entries:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/OutboxEntry' }
+          x-go-type: '[]json.RawMessage'
 
     RejectionReason:
       type: string
@@ -1612,7 +1700,7 @@ components:
         workerName: { type: string }
         entity: { type: string, description: 'An OutboxEntity, or `signature`.' }
         op: { type: string }
-        payload: { type: object, additionalProperties: true }
+        payload: { type: object, additionalProperties: true, x-go-type: json.RawMessage }
         reason: { $ref: '#/components/schemas/RejectionReason' }
         remotePath: { type: string, description: 'Path of the image of a rejected upload.', nullable: true }
         createdAt: { type: string, format: date-time }
