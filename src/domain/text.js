@@ -1,0 +1,20 @@
+/** Counts Unicode code points, as the server does; `text.length` counts an emoji twice. */
+export function countCodePoints(text) {
+  return Array.from(text).length;
+}
+
+export function isBlank(text) {
+  return (text ?? '').trim() === '';
+}
+
+/** Returns the trimmed text, or null if it is blank. */
+export function trimToNull(text) {
+  return isBlank(text) ? null : text.trim();
+}
+
+/** Returns the message for a text longer than maxLength code points, or null. */
+export function getLengthError(text, maxLength) {
+  const excessCount = countCodePoints(text ?? '') - maxLength;
+  if (excessCount <= 0) return null;
+  return `Use at most ${maxLength.toLocaleString('en-US')} characters (${excessCount.toLocaleString('en-US')} too many).`;
+}
