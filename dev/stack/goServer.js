@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import path from 'node:path';
 
 import { BUILD_CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths';
-import { isRunning, isUrlReady, runProgram, stopProcess, waitUntil } from './processes';
+import { isRunning, isUrlReady, LOOPBACK_HOST, runProgram, stopProcess, waitUntil } from './processes';
 
 async function buildBinary(packagePath, binaryName) {
   const binaryPath = path.join(BUILD_CACHE_DIRECTORY, 'bin', binaryName);
@@ -28,7 +28,7 @@ export function buildProductionServer() {
  * @param {'inherit' | number} options.output Where the log goes: this terminal or a file descriptor.
  */
 export async function startServerProcess({ binaryPath, env, output }) {
-  const url = `http://${env.LISTEN_ADDR}`;
+  const url = `http://${LOOPBACK_HOST}:${env.LISTEN_ADDR.split(':').at(-1)}`;
   const child = spawn(binaryPath, ['serve'], { env: { ...process.env, ...env }, stdio: ['ignore', output, output] });
   try {
     await waitUntil(`the server at ${url} is ready`, () => {
