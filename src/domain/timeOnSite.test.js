@@ -1,6 +1,10 @@
 import { calculateMinutesOnSite } from './timeOnSite';
 
-const createReport = (time, statusTo, isApplied = true) => ({ createdAt: `2027-01-12T${time}:00Z`, statusTo, isApplied });
+const createReport = (time, statusTo, isApplied = true) => ({
+  createdAt: `2027-01-12T${time}:00Z`,
+  statusTo,
+  isApplied,
+});
 const now = new Date('2027-01-12T10:00:00Z');
 
 test('is null before the worker arrives', () => {

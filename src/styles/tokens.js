@@ -6,6 +6,7 @@ const schemeIndependentColors = {
   headerMuted: '#A8ADB7',
   headerControl: '#303033',
   headerAccent: '#34D399',
+  switchOn: '#059669',
 };
 
 export const themeColors = {
@@ -17,6 +18,7 @@ export const themeColors = {
     surface: '#FFFFFF',
     secondary: '#EDEDF0',
     track: '#E4E4E7',
+    thumb: '#FFFFFF',
     muted: '#5F6470',
     divider: '#E7E7E7',
     outline: '#858B96',
@@ -36,6 +38,7 @@ export const themeColors = {
     surface: '#1F1F22',
     secondary: '#323236',
     track: '#323236',
+    thumb: '#55555C',
     muted: '#A8ADB7',
     divider: '#323236',
     outline: '#858B96',

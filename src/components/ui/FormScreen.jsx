@@ -1,0 +1,58 @@
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+
+import { useBottomInset } from '@/hooks/useBottomInset';
+
+import { ConfirmSheet } from './ConfirmSheet';
+import { Footer } from './Footer';
+import { FormHeader } from './FormHeader';
+
+const BACKGROUND_CLASSES = { surface: 'bg-surface', background: 'bg-background' };
+
+/**
+ * A header, scrolling content and a `footer` that stays above the keyboard.
+ *
+ * `header` replaces the default header, which shows `title` and `headerAccessory`. `draft` is the result of
+ * useFormDraft: content waits for it to load, and leaving asks first. The remaining props go to the ScrollView.
+ */
+export function FormScreen({
+  title,
+  headerAccessory,
+  header = <FormHeader title={title} accessory={headerAccessory} />,
+  footer,
+  background = 'surface',
+  draft,
+  scrollRef,
+  children,
+  ...scrollProps
+}) {
+  const bottomInset = useBottomInset();
+  const isReady = draft?.isLoaded ?? true;
+  return (
+    <View className={`flex-1 ${BACKGROUND_CLASSES[background]}`}>
+      {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
+        {header}
+        <ScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="grow gap-4 p-4"
+          {...scrollProps}
+        >
+          {isReady && children}
+          {!footer && <View style={{ height: bottomInset }} />}
+        </ScrollView>
+        {isReady && footer && <Footer>{footer}</Footer>}
+      </KeyboardAvoidingView>
+      {draft && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="What you entered here hasn't been saved."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          {...draft.discardPrompt}
+        />
+      )}
+    </View>
+  );
+}
