@@ -28,9 +28,9 @@ test("Google's map opens on the region, and gets no padding or camera command be
   expect(screen.getByTestId('native-map').props).toMatchObject({
     provider: 'google',
     initialRegion: NATIVE_REGION,
-    mapPadding: undefined,
     userInterfaceStyle: 'dark',
   });
+  expect(screen.getByTestId('native-map').props.mapPadding).toBeUndefined();
   expect(mockCamera.animateToRegion).not.toHaveBeenCalled();
 });
 
