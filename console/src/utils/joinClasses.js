@@ -1,0 +1,1 @@
+export const joinClasses = (...classNames) => classNames.filter(Boolean).join(' ');
