@@ -1,4 +1,7 @@
-const getMimeType = (path) => (path.endsWith('.png') ? 'image/png' : 'image/jpeg');
+function createDataUrl(path, bytes) {
+  const binaryText = Array.from(bytes, (byte) => String.fromCharCode(byte)).join('');
+  return `data:image/${path.endsWith('.png') ? 'png' : 'jpeg'};base64,${btoa(binaryText)}`;
+}
 
 /**
  * The `files` adapter over a `storage` with Map's get, set, delete and keys, each of which may return a promise.
@@ -12,24 +15,19 @@ export function createFakeFiles(storage = new Map()) {
     await storage.set(path, bytes);
   }
 
-  async function readBlob(path, mimeType) {
-    const bytes = await storage.get(path);
-    return bytes ? new Blob([bytes], { type: mimeType }) : null;
-  }
-
   return {
     writeFile,
     hasFile: async (path) => (await storage.get(path)) !== undefined,
 
     async getFileUri(path) {
-      const blob = await readBlob(path, getMimeType(path));
-      return blob && URL.createObjectURL(blob);
+      const bytes = await storage.get(path);
+      return bytes ? createDataUrl(path, bytes) : null;
     },
 
     async createFormPart(path, mimeType) {
-      const blob = await readBlob(path, mimeType);
-      if (!blob) throw new Error(`ENOENT: cannot read ${path}`);
-      return blob;
+      const bytes = await storage.get(path);
+      if (!bytes) throw new Error(`ENOENT: cannot read ${path}`);
+      return new Blob([bytes], { type: mimeType });
     },
 
     async moveFile(sourceUri, path) {

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useAdapters } from '@/contexts/ServicesContext';
+import { themeColors } from '@/styles/tokens';
+
+// The pad is dark on white in both color schemes, like the PNG that the office sees.
+const PAPER_COLORS = themeColors.light;
+
+/** The pad with its guide line. The remaining props go to the SignaturePad adapter. */
+export function SignatureArea({ hint, ...padProps }) {
+  const { SignaturePad } = useAdapters();
+  // The keyboard shrinks this view. The canvas keeps its greatest height, because a smaller one would clip the ink.
+  const [canvasHeight, setCanvasHeight] = useState(0);
+
+  return (
+    <View
+      role="group"
+      aria-label="Signature pad"
+      className="flex-1 justify-center overflow-hidden rounded-card bg-white"
+      onLayout={({ nativeEvent: { layout } }) => setCanvasHeight((height) => Math.max(height, layout.height))}
+      onTouchEnd={Keyboard.dismiss}
+    >
+      <View className="absolute inset-x-0" style={{ height: canvasHeight }}>
+        <SignaturePad inkColor={PAPER_COLORS.primary} {...padProps} />
+        <View
+          className="absolute inset-x-6 top-[68%] border-t pt-2"
+          style={{ pointerEvents: 'none', borderColor: PAPER_COLORS.outline }}
+        >
+          <Text variant="supporting" maxFontSizeMultiplier={1.4} style={{ color: PAPER_COLORS.muted }}>
+            {hint}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import { useAdapters } from '@/contexts/ServicesContext';
+
+export function useDecimalSeparator() {
+  return useAdapters().locale.getLocale().decimalSeparator;
+}
