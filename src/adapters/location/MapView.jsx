@@ -12,20 +12,21 @@ function toNativeRegion({ lat, lng, latSpan, lngSpan }) {
 }
 
 /**
- * Fills its parent. The camera moves to `region` whenever that object changes; the user can pan in between.
+ * Fills its parent. The camera moves to `region` when its values or `cameraRequestId` change; the user pans in between.
  * `padding` ({top, right, bottom, left}) is the area that controls cover: the camera and Google's logo avoid it.
  */
-export function MapView({ region, padding, colorScheme, children }) {
+export function MapView({ region, cameraRequestId, padding, colorScheme, children }) {
   const mapRef = useRef(null);
   const [readyColorScheme, setReadyColorScheme] = useState(null);
   const isReady = readyColorScheme === colorScheme;
   const isMotionReduced = useReducedMotion();
+  const { lat, lng, latSpan, lngSpan } = region;
 
   useEffect(() => {
     if (!isReady) return;
-    if (isMotionReduced) mapRef.current.setRegion(toNativeRegion(region));
-    else mapRef.current.animateToRegion(toNativeRegion(region), CAMERA_ANIMATION_MS);
-  }, [isReady, isMotionReduced, region]);
+    const nativeRegion = toNativeRegion({ lat, lng, latSpan, lngSpan });
+    mapRef.current.animateToRegion(nativeRegion, isMotionReduced ? 0 : CAMERA_ANIMATION_MS);
+  }, [isReady, isMotionReduced, cameraRequestId, lat, lng, latSpan, lngSpan]);
 
   return (
     <NativeMapView

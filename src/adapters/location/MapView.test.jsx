@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { MapMarker, MapView } from './MapView';
 
-const mockCamera = { animateToRegion: jest.fn(), setRegion: jest.fn() };
+const mockCamera = { animateToRegion: jest.fn() };
 
 jest.mock('react-native-reanimated', () => ({ useReducedMotion: () => false }));
 jest.mock('react-native-maps', () => {

@@ -1,3 +1,7 @@
+import { Toggle } from '@/components/ui/Toggle';
+import { useLocationSharing } from '@/hooks/useLocationSharing';
+
 export function ShiftToggle() {
-  return null;
+  const { isOnShift, isStarting, setOnShift } = useLocationSharing();
+  return <Toggle label="On shift" variant="header" isOn={isOnShift || isStarting} onChange={setOnShift} />;
 }

@@ -1,14 +1,21 @@
-import { hasCoordinates } from '../geo';
+import { calculateDistanceM, getBoundingRegion, hasCoordinates } from '../geo';
 
-/** @typedef {{number: number, job: object}} Stop An active job and its position in the schedule, from 1. */
+/** @typedef {{number: number | null, job: object}} Stop A job and its index in the schedule, from 1. */
 
-/** @returns {Stop[]} */
-export function listStops(jobs) {
-  return jobs
+const NEARBY_DISTANCE_M = 50_000;
+
+/**
+ * Returns the active jobs in schedule order. A closed job is included, with no number, only as `requestedJobId`.
+ * @returns {Stop[]}
+ */
+export function listStops(jobs, requestedJobId) {
+  const activeStops = jobs
     .filter((job) => job.isActive)
     .map((job) => ({ job, startTime: Date.parse(job.scheduledStart) }))
     .sort((first, second) => first.startTime - second.startTime || (first.job.id < second.job.id ? -1 : 1))
     .map(({ job }, index) => ({ number: index + 1, job }));
+  const closedJob = jobs.find((job) => job.id === requestedJobId && !job.isActive);
+  return closedJob ? [{ number: null, job: closedJob }, ...activeStops] : activeStops;
 }
 
 /**
@@ -24,4 +31,11 @@ export function groupStopsIntoPins(stops) {
     pinsByKey.get(key).stops.push(stop);
   }
   return [...pinsByKey.values()];
+}
+
+/** Returns the region that shows every pin, and `position` unless it is far from all of them. Null if there is neither. */
+export function getOverviewRegion(pins, position) {
+  const isNearby = (pin) => calculateDistanceM(pin, position) <= NEARBY_DISTANCE_M;
+  const points = position && (pins.length === 0 || pins.some(isNearby)) ? [...pins, position] : pins;
+  return points.length > 0 ? getBoundingRegion(points) : null;
 }

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useAccount } from '@/contexts/SessionContext';
+
+import { useIsOnline } from './useIsOnline';
+
+const DEBOUNCE_MS = 400;
+const POSTCODE_PATTERN = /^[a-z\d][a-z\d\s-]{1,19}$/i;
+
+function useDebouncedValue(value) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [value]);
+  return debouncedValue;
+}
+
+/**
+ * Looks `postcode` up once typing pauses. `lookup` is always the result for the current `postcode`, or undefined.
+ * @returns {{status: 'idle' | 'loading' | 'found' | 'notFound' | 'offline' | 'failed', lookup?: object}}
+ */
+export function usePostcodeLookup(postcode) {
+  const { api, worker } = useAccount();
+  const isOnline = useIsOnline();
+  const code = postcode.trim().toUpperCase();
+  const isTyping = useDebouncedValue(code) !== code;
+  const isPlausible = POSTCODE_PATTERN.test(code);
+  const { data, error } = useQuery({
+    queryKey: ['postcode', worker.orgId, code],
+    queryFn: ({ signal }) => api.lookupPostcode(code, { signal }),
+    enabled: isPlausible && isOnline && !isTyping,
+    staleTime: Infinity,
+    retry: false,
+  });
+
+  if (!isPlausible) return { status: 'idle' };
+  if (data) return { status: 'found', lookup: data };
+  if (!isOnline) return { status: 'offline' };
+  if (!error) return { status: 'loading' };
+  return { status: error.status === 404 ? 'notFound' : 'failed' };
+}
