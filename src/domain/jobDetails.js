@@ -8,7 +8,7 @@ const MINUTES_PER_DAY = 24 * 60;
 
 const getShortTextError = (text) => getLengthError(text, LIMITS.shortTextLength);
 
-function getEmailError(email) {
+export function getEmailError(email) {
   if (isBlank(email) || EMAIL_PATTERN.test(email.trim())) return getShortTextError(email);
   return 'Enter an email address like name@example.com.';
 }
@@ -25,7 +25,9 @@ function getDurationError(durationMin) {
  */
 export function validateJobDetails(details) {
   const errors = {
-    customerName: isBlank(details.customerName) ? 'Enter the customer’s name.' : getShortTextError(details.customerName),
+    customerName: isBlank(details.customerName)
+      ? 'Enter the customer’s name.'
+      : getShortTextError(details.customerName),
     contactPhone: getShortTextError(details.contactPhone),
     contactEmail: getEmailError(details.contactEmail),
     postcode: getShortTextError(details.postcode),

@@ -36,7 +36,8 @@ export function useDevicePermissions() {
   }
 
   /** A blocked permission has no prompt any more, so the system settings open instead. */
-  const requestOrOpenSettings = (status, request) => refreshAfter(status === 'blocked' ? links.openSettings() : request());
+  const requestOrOpenSettings = (status, request) =>
+    refreshAfter(status === 'blocked' ? links.openSettings() : request());
 
   return {
     ...data,

@@ -1,1 +1,3 @@
-export const jobFormScreens = [];
+import { JobFormScreen } from '@/screens/job/JobFormScreen';
+
+export const jobFormScreens = [{ name: 'JobForm', component: JobFormScreen }];

@@ -21,7 +21,12 @@ function interpolateSteps(from, to) {
  * @param {{lat: number, lng: number}} [options.position]
  * @param {number | null} [options.fixIntervalMs] With null, fixes come only from the control methods.
  */
-export function createFakeLocation({ access, answers, position = BEVERLY_HILLS, fixIntervalMs = FIX_INTERVAL_MS } = {}) {
+export function createFakeLocation({
+  access,
+  answers,
+  position = BEVERLY_HILLS,
+  fixIntervalMs = FIX_INTERVAL_MS,
+} = {}) {
   const state = {
     access: { foreground: 'granted', background: 'granted', isPrecise: true, areServicesEnabled: true, ...access },
     answers: { foreground: 'granted', background: 'granted', ...answers },

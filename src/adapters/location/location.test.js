@@ -22,7 +22,10 @@ const FIX = { lat: 34.1, lng: -118.4, accuracyM: 12, timestamp: 1000 };
 beforeEach(() => jest.resetAllMocks());
 
 test.each([
-  [{ status: 'granted', android: { accuracy: 'fine' } }, { foreground: 'granted', isPrecise: true }],
+  [
+    { status: 'granted', android: { accuracy: 'fine' } },
+    { foreground: 'granted', isPrecise: true },
+  ],
   [{ status: 'granted', android: { accuracy: 'coarse' } }, { isPrecise: false }],
   [{ status: 'granted', ios: { scope: 'whenInUse', accuracy: 'reduced' } }, { isPrecise: false }],
   [{ status: 'denied', canAskAgain: true }, { foreground: 'denied' }],
@@ -32,7 +35,11 @@ test.each([
   Location.getBackgroundPermissionsAsync.mockResolvedValue({ status: 'undetermined', canAskAgain: true });
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
 
-  expect(await location.getAccess()).toMatchObject({ ...expected, background: 'undetermined', areServicesEnabled: true });
+  expect(await location.getAccess()).toMatchObject({
+    ...expected,
+    background: 'undetermined',
+    areServicesEnabled: true,
+  });
 });
 
 test('updates start for the defined task, by time alone and with a persistent notification', async () => {

@@ -30,8 +30,16 @@ export function BackgroundPermissionSheet({ onClose }) {
       onClose={onClose}
     >
       <RowGroup isCard={false}>
-        <ListRow icon={Smartphone} title="Works from your pocket" subtitle="Your dispatcher sees where you are, even with the app closed." />
-        <ListRow icon={Bell} title="Hear about new jobs" subtitle="Your phone tells you when a job is added, moved or cancelled." />
+        <ListRow
+          icon={Smartphone}
+          title="Works from your pocket"
+          subtitle="Your dispatcher sees where you are, even with the app closed."
+        />
+        <ListRow
+          icon={Bell}
+          title="Hear about new jobs"
+          subtitle="Your phone tells you when a job is added, moved or cancelled."
+        />
         <ListRow icon={ShieldCheck} title="Only while on shift" subtitle="Nothing is shared once you go off shift." />
       </RowGroup>
     </ConfirmSheet>

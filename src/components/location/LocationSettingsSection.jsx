@@ -55,7 +55,12 @@ export function LocationSettingsSection() {
     <View>
       <SectionLabel>Location sharing</SectionLabel>
       <Card className="gap-3">
-        <SegmentedControl label="Location sharing" options={SHARING_OPTIONS} value={isOnShift || isStarting} onChange={setOnShift} />
+        <SegmentedControl
+          label="Location sharing"
+          options={SHARING_OPTIONS}
+          value={isOnShift || isStarting}
+          onChange={setOnShift}
+        />
         <Text variant="supporting">
           Your dispatcher sees where you are only while you’re on shift.{isOnShift && ` ${deliveryText}`}
         </Text>

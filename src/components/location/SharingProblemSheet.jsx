@@ -27,7 +27,9 @@ export function SharingProblemSheet({ problem, hasShiftEnded, onRetry, onClose }
       onConfirm={retryLabel ? onRetry : openSettings}
       onClose={onClose}
     >
-      {hasShiftEnded && <Banner icon={MapPinOff} title="You’re off shift" message="Your dispatcher can’t see where you are." />}
+      {hasShiftEnded && (
+        <Banner icon={MapPinOff} title="You’re off shift" message="Your dispatcher can’t see where you are." />
+      )}
     </ConfirmSheet>
   );
 }

@@ -79,11 +79,20 @@ export function JobMap({ stops, pins, position, camera, isOnline, onOpenJob, onS
           onPress={position ? () => camera.showPoint(position) : onRequestPosition}
         />
       </View>
-      <View className="absolute inset-x-0 bottom-0" onLayout={(event) => setStripHeight(event.nativeEvent.layout.height)}>
+      <View
+        className="absolute inset-x-0 bottom-0"
+        onLayout={(event) => setStripHeight(event.nativeEvent.layout.height)}
+      >
         {stops.length === 0 ? (
           <NoStopsCard />
         ) : (
-          <StopStrip stops={stops} position={position} selectedJobId={selectedJobId} onSelect={camera.showJob} onOpen={onOpenJob} />
+          <StopStrip
+            stops={stops}
+            position={position}
+            selectedJobId={selectedJobId}
+            onSelect={camera.showJob}
+            onOpen={onOpenJob}
+          />
         )}
       </View>
       {openPin && <PinJobsSheet pin={openPin} onOpen={onOpenJob} onClose={() => setOpenPin(null)} />}

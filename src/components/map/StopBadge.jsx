@@ -9,7 +9,10 @@ import { useThemeColors } from '@/hooks/useThemeColors';
 export function StopBadge({ stop, extraCount = 0, size = 28 }) {
   const backgroundColor = useThemeColors().status[stop.job.status].marker;
   return (
-    <View className="flex-row items-center justify-center rounded-full px-1.5" style={{ backgroundColor, minWidth: size, height: size }}>
+    <View
+      className="flex-row items-center justify-center rounded-full px-1.5"
+      style={{ backgroundColor, minWidth: size, height: size }}
+    >
       {stop.number === null ? (
         <Icon icon={STATUS_ICONS[stop.job.status]} color="onHeader" size={16} />
       ) : (

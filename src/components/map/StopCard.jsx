@@ -30,7 +30,12 @@ export function StopCard({ stop, position, style, onPress }) {
   const { formatDay, formatTimeWindow } = useFormatters();
   const { job } = stop;
   return (
-    <Pressable role="button" onPress={() => onPress(job.id)} className="rounded-card bg-surface active:bg-secondary" style={style}>
+    <Pressable
+      role="button"
+      onPress={() => onPress(job.id)}
+      className="rounded-card bg-surface active:bg-secondary"
+      style={style}
+    >
       <View className="flex-row gap-3 p-4">
         <StopBadge stop={stop} />
         <View className="flex-1 gap-0.5">

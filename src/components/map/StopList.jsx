@@ -28,7 +28,9 @@ export function StopList({ stops, position, notice, onOpenJob, onRequestPosition
   const header = (notice || onRequestPosition) && (
     <View className="gap-3 pb-3">
       {notice && <Banner {...NOTICES[notice]} />}
-      {onRequestPosition && <Button label="Show distances" icon={Locate} variant="surface" size="small" onPress={onRequestPosition} />}
+      {onRequestPosition && (
+        <Button label="Show distances" icon={Locate} variant="surface" size="small" onPress={onRequestPosition} />
+      )}
     </View>
   );
 

@@ -13,7 +13,10 @@ const MAX_CARD_WIDTH = 420;
 export function StopStrip({ stops, position, selectedJobId, onSelect, onOpen }) {
   const { width } = useWindowDimensions();
   const listRef = useRef(null);
-  const selectedIndex = Math.max(0, stops.findIndex(({ job }) => job.id === selectedJobId));
+  const selectedIndex = Math.max(
+    0,
+    stops.findIndex(({ job }) => job.id === selectedJobId),
+  );
   const visibleIndexRef = useRef(0);
   const previewWidth = stops.length > 1 ? NEXT_CARD_PREVIEW_WIDTH : 0;
   const cardWidth = Math.min(width - 2 * GUTTER - previewWidth, MAX_CARD_WIDTH);
@@ -42,7 +45,12 @@ export function StopStrip({ stops, position, selectedJobId, onSelect, onOpen }) 
       keyExtractor={({ job }) => job.id}
       getItemLayout={(_, index) => ({ index, length: interval, offset: GUTTER + index * interval })}
       renderItem={({ item }) => (
-        <StopCard stop={item} position={position} style={{ ...FLOATING_STYLE, width: cardWidth, marginRight: CARD_GAP }} onPress={onOpen} />
+        <StopCard
+          stop={item}
+          position={position}
+          style={{ ...FLOATING_STYLE, width: cardWidth, marginRight: CARD_GAP }}
+          onPress={onOpen}
+        />
       )}
       snapToInterval={interval}
       decelerationRate="fast"

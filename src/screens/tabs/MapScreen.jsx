@@ -37,14 +37,19 @@ export function MapScreen({ navigation, route }) {
   const requestedJobId = route.params?.jobId;
   const stops = useMemo(() => listStops(jobs, requestedJobId), [jobs, requestedJobId]);
   const pins = useMemo(() => groupStopsIntoPins(stops), [stops]);
-  const camera = useMapCamera({ stops, overviewRegion: getOverviewRegion(pins, firstPosition), routeParams: route.params });
+  const camera = useMapCamera({
+    stops,
+    overviewRegion: getOverviewRegion(pins, firstPosition),
+    routeParams: route.params,
+  });
   const canShowMap = hasMapKey && camera.region !== null && !isLoading && !isError;
 
   const openJob = (jobId) => navigation.navigate('JobDetail', { jobId });
 
   async function requestPosition() {
     const problem = findAccessProblem(await requestForeground());
-    if (problem !== null && problem !== 'approximate') showErrorToast('Allow location in your phone’s settings to see where you are.');
+    if (problem !== null && problem !== 'approximate')
+      showErrorToast('Allow location in your phone’s settings to see where you are.');
   }
 
   if (canShowMap && (prefersMap ?? isOnline)) {
@@ -63,14 +68,24 @@ export function MapScreen({ navigation, route }) {
   }
 
   const activeCount = stops.filter(({ job }) => job.isActive).length;
-  const canRequestPosition = access !== undefined && findAccessProblem(access) !== null && position === null && pins.length > 0;
+  const canRequestPosition =
+    access !== undefined && findAccessProblem(access) !== null && position === null && pins.length > 0;
 
   return (
     <View className="flex-1 bg-background">
       <TabHeader
         title="Map"
         subtitle={activeCount > 0 ? formatCount(activeCount, 'active job') : null}
-        accessory={canShowMap && <IconButton icon={MapIcon} label="Show map" variant="header" onPress={() => setPrefersMap(isOnline ? null : true)} />}
+        accessory={
+          canShowMap && (
+            <IconButton
+              icon={MapIcon}
+              label="Show map"
+              variant="header"
+              onPress={() => setPrefersMap(isOnline ? null : true)}
+            />
+          )
+        }
       />
       {isLoading && (
         <View className="p-4">

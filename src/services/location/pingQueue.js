@@ -5,9 +5,10 @@ export async function enqueuePings(transaction, pings) {
   for (const ping of pings) {
     await transaction.run('INSERT INTO pings (id, ping) VALUES (?, ?)', [ping.id, JSON.stringify(ping)]);
   }
-  await transaction.run('DELETE FROM pings WHERE rowid <= (SELECT rowid FROM pings ORDER BY rowid DESC LIMIT 1 OFFSET ?)', [
-    LIMITS.pingQueueSize,
-  ]);
+  await transaction.run(
+    'DELETE FROM pings WHERE rowid <= (SELECT rowid FROM pings ORDER BY rowid DESC LIMIT 1 OFFSET ?)',
+    [LIMITS.pingQueueSize],
+  );
 }
 
 /** Returns up to `limit` pings, newest first. */

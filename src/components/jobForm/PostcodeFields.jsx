@@ -1,0 +1,81 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { applyPostcodeLookup, changePostcode, chooseTown } from '@/domain/jobForm';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { usePostcodeLookup } from '@/hooks/usePostcodeLookup';
+import { useThemeColors } from '@/hooks/useThemeColors';
+
+const LOOKUP_HINTS = {
+  notFound: 'Postcode not found. Check it, or type the town yourself.',
+  offline: 'You’re offline, so type the town yourself.',
+  failed: 'Couldn’t look up the postcode. Type the town yourself.',
+};
+
+function TownChoices({ towns, selectedTown, onChoose }) {
+  return (
+    <View>
+      <Text variant="supporting">This postcode covers {towns.length} towns:</Text>
+      <View role="radiogroup" aria-label="Towns in this postcode" className="flex-row flex-wrap gap-x-2">
+        {towns.map((town) => (
+          <Chip
+            key={town.town}
+            label={town.town}
+            isSelected={town.town === selectedTown}
+            onPress={() => onChoose(town)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+function LookupIndicator({ status }) {
+  const colors = useThemeColors();
+  if (status === 'loading') return <ActivityIndicator aria-label="Looking up the postcode" color={colors.muted} />;
+  return <Icon icon={CircleCheck} color="success" size={20} />;
+}
+
+/** The postcode and the town. Only a changed postcode is looked up, so opening a job never alters it. */
+export function PostcodeFields({ draft, initialValues, getFieldProps }) {
+  const { values, changedValues, setValues } = draft;
+  const { status, lookup } = usePostcodeLookup(changedValues.postcode ?? '');
+  const isLookupUnapplied = lookup !== undefined && values.coordinates === null;
+  useAnnouncement(lookup ? `Postcode found: ${lookup.town}` : LOOKUP_HINTS[status]);
+
+  useEffect(() => {
+    if (isLookupUnapplied) setValues((current) => applyPostcodeLookup(current, lookup));
+  }, [isLookupUnapplied, lookup, setValues]);
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row gap-3">
+        <TextField
+          {...getFieldProps('postcode')}
+          label="Postcode"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          trailing={['loading', 'found'].includes(status) && <LookupIndicator status={status} />}
+          onChangeText={(postcode) => setValues((current) => changePostcode(current, postcode, initialValues))}
+          className="w-[152px]"
+        />
+        <TextField
+          {...getFieldProps('town')}
+          label="Town"
+          autoCapitalize="words"
+          onChangeText={(town) => setValues({ town, townSource: 'worker' })}
+          className="flex-1"
+        />
+      </View>
+      {LOOKUP_HINTS[status] && <Text variant="supporting">{LOOKUP_HINTS[status]}</Text>}
+      {lookup?.towns.length > 1 && (
+        <TownChoices towns={lookup.towns} selectedTown={values.town} onChoose={(town) => setValues(chooseTown(town))} />
+      )}
+    </View>
+  );
+}
