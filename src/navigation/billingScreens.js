@@ -1,1 +1,3 @@
-export const billingScreens = [];
+import { DocumentScreen } from '@/screens/job/DocumentScreen';
+
+export const billingScreens = [{ name: 'Document', component: DocumentScreen }];

@@ -1,0 +1,101 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { parseLineForm } from '@/domain/documents/lineItems';
+import { formatMoneyInput } from '@/domain/money';
+
+import { LinePreview } from './LinePreview';
+import { TimeOnSiteChip } from './TimeOnSiteChip';
+
+const NUMBER_INPUT_PROPS = { inputMode: 'decimal', selectTextOnFocus: true, autoCorrect: false };
+
+/** Edits the line `form`, which is new unless `lineItems` has its id. Errors appear after the first attempt to save. */
+export function LineItemSheet({ form, kind, lineItems, reports, locale, onChange, onSave, onRemove, onClose }) {
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
+  const inputRefs = useRef({});
+  const { lineItem, errors, isValid } = parseLineForm(form, locale);
+  const isNew = !lineItems.some(({ id }) => id === form.id);
+
+  function saveLine() {
+    if (isValid) return onSave(lineItem);
+    setAreErrorsVisible(true);
+    inputRefs.current[Object.keys(errors)[0]].focus();
+  }
+
+  const getInputProps = (name) => ({
+    ref: (input) => {
+      inputRefs.current[name] = input;
+    },
+    value: form[name],
+    error: areErrorsVisible ? errors[name] : undefined,
+    onChangeText: (text) => onChange({ [name]: text }),
+  });
+
+  const footer = (
+    <>
+      <LinePreview kind={kind} lineItem={lineItem} lineItems={lineItems} locale={locale} />
+      <View className="flex-row gap-2.5">
+        {!isNew && <Button label="Remove" variant="secondary" onPress={onRemove} className="flex-1" />}
+        <Button label={isNew ? `Add to ${kind}` : 'Update'} onPress={saveLine} className="flex-1" />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      isVisible
+      title={isNew ? 'New item' : 'Edit item'}
+      footer={footer}
+      onClose={form.isChanged ? () => setIsDiscardVisible(true) : onClose}
+    >
+      <TextField
+        label="Description"
+        placeholder="Labor, a part or a fee"
+        autoFocus={isNew}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => inputRefs.current.quantity.focus()}
+        {...getInputProps('description')}
+      />
+      <View className="gap-1">
+        <View className="flex-row gap-3">
+          <TextField label="Quantity" className="flex-1" {...NUMBER_INPUT_PROPS} {...getInputProps('quantity')} />
+          <TextField
+            label="Tax rate"
+            className="flex-1"
+            trailing={<Text color="muted">%</Text>}
+            {...NUMBER_INPUT_PROPS}
+            {...getInputProps('taxRatePct')}
+          />
+        </View>
+        <TimeOnSiteChip reports={reports} locale={locale} onSelect={(quantity) => onChange({ quantity })} />
+      </View>
+      <TextField
+        label="Unit price"
+        placeholder={formatMoneyInput(0, locale.currency, locale.decimalSeparator)}
+        trailing={
+          <Text color="muted" className="pr-3">
+            {locale.currency}
+          </Text>
+        }
+        {...NUMBER_INPUT_PROPS}
+        {...getInputProps('unitPriceCents')}
+      />
+      <ConfirmSheet
+        isVisible={isDiscardVisible}
+        title={isNew ? 'Discard this item?' : 'Discard your changes to this item?'}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        onConfirm={onClose}
+        onClose={() => setIsDiscardVisible(false)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+
+import { Banner } from '@/components/ui/Banner';
+import { convertQuote, isConvertible } from '@/domain/documents/conversion';
+import { createId } from '@/services/createId';
+
+/** Links an invoice to its quote. For an empty invoice it offers the job's newest unconverted quote. */
+export function SourceQuoteBanner({ documents, content, onConvert }) {
+  const navigation = useNavigation();
+
+  const sourceQuote = documents.find(({ id }) => id === content.sourceQuoteId);
+  if (sourceQuote) {
+    const showQuote = () => navigation.push('Document', { jobId: sourceQuote.jobId, documentId: sourceQuote.id });
+    return (
+      <Banner
+        tone="neutral"
+        icon={FileText}
+        title={`From quote ${sourceQuote.number}`}
+        actions={[{ label: 'View quote', onPress: showQuote }]}
+      />
+    );
+  }
+
+  const convertibleQuote = documents.filter(isConvertible).pop();
+  if (!convertibleQuote || content.kind !== 'invoice' || content.lineItems.length > 0) return null;
+  return (
+    <Banner
+      tone="info"
+      icon={FileText}
+      title={`Quote ${convertibleQuote.number} isn't invoiced yet`}
+      actions={[{ label: 'Use its items', onPress: () => onConvert(convertQuote(convertibleQuote, createId)) }]}
+    />
+  );
+}
