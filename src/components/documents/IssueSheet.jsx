@@ -4,7 +4,8 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { TextField } from '@/components/ui/TextField';
-import { isEmailAddress } from '@/domain/email';
+import { getEmailError } from '@/domain/jobDetails';
+import { isBlank } from '@/domain/text';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 
@@ -17,13 +18,13 @@ export function IssueSheet({ kind, total, job, canSendEmail, onIssue, onClose })
   const [saveError, setSaveError] = useState(null);
 
   async function confirmIssue() {
-    const recipientEmail = shouldEmail ? email.trim() : null;
-    if (shouldEmail && !isEmailAddress(recipientEmail)) {
-      setEmailError('Enter an address like name@example.com.');
+    const addressError = isBlank(email) ? 'Enter the address to send it to.' : getEmailError(email);
+    if (shouldEmail && addressError) {
+      setEmailError(addressError);
       return;
     }
     try {
-      await onIssue(recipientEmail);
+      await onIssue(shouldEmail ? email.trim() : null);
     } catch (error) {
       setSaveError(getSaveErrorMessage(error));
     }
@@ -38,7 +39,7 @@ export function IssueSheet({ kind, total, job, canSendEmail, onIssue, onClose })
     <ConfirmSheet
       isVisible
       title={`Issue this ${kind} for ${total}?`}
-      message={`It goes to ${job.customerName} with its own number, and can't be changed afterwards.`}
+      message={`It's made out to ${job.customerName}, gets its number now, and can't be changed afterwards.`}
       confirmLabel={shouldEmail ? 'Issue and email' : `Issue ${kind}`}
       cancelLabel="Keep editing"
       onConfirm={confirmIssue}

@@ -11,7 +11,9 @@ export function SourceQuoteBanner({ documents, content, onConvert }) {
 
   const sourceQuote = documents.find(({ id }) => id === content.sourceQuoteId);
   if (sourceQuote) {
-    const showQuote = () => navigation.push('Document', { jobId: sourceQuote.jobId, documentId: sourceQuote.id });
+    const showQuote = () => {
+      if (navigation.isFocused()) navigation.push('Document', { jobId: sourceQuote.jobId, documentId: sourceQuote.id });
+    };
     return (
       <Banner
         tone="neutral"
