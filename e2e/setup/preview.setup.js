@@ -4,6 +4,6 @@ import { PREVIEW_BUILD_DIRECTORY } from '../../dev/stack/paths';
 import { runProgram } from '../../dev/stack/processes';
 
 test('build the browser preview', async () => {
-  const args = ['expo', 'export', 'dev', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_BUILD_DIRECTORY];
+  const args = ['expo', 'export', '--platform', 'web', '--no-minify', '--output-dir', PREVIEW_BUILD_DIRECTORY, 'dev'];
   await runProgram('npx', args, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
 });
