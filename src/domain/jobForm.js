@@ -38,7 +38,12 @@ export function createBlankFormValues(now) {
 /** A follow-up keeps the customer and the site, and starts tomorrow at the time of day of `job`. */
 export function createFollowUpFormValues(job, now) {
   const previousStart = new Date(job.scheduledStart);
-  const timeOfDay = { hours: previousStart.getHours(), minutes: previousStart.getMinutes(), seconds: 0, milliseconds: 0 };
+  const timeOfDay = {
+    hours: previousStart.getHours(),
+    minutes: previousStart.getMinutes(),
+    seconds: 0,
+    milliseconds: 0,
+  };
   return toFormValues({
     ...job,
     scheduledStart: set(addDays(now, 1), timeOfDay).toISOString(),

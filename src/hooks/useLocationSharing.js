@@ -11,8 +11,8 @@ export function useLocationSharing() {
 
   async function startShift() {
     await locationSharing.startShift();
-    const { isOnShift, prompt } = locationSharing.getState();
-    if (!isOnShift || prompt !== null) return;
+    const { isOnShift, startPrompt } = locationSharing.getState();
+    if (!isOnShift || startPrompt !== null) return;
     const { background } = await location.getAccess();
     if (background !== 'granted') showSuccessToast('On shift. Sharing stops if the app is closed.');
   }

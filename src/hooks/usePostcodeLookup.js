@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/contexts/SessionContext';
+import { isProblem } from '@/services/api/apiError';
 
 import { useIsOnline } from './useIsOnline';
 
@@ -22,22 +23,20 @@ function useDebouncedValue(value) {
  * @returns {{status: 'idle' | 'loading' | 'found' | 'notFound' | 'offline' | 'failed', lookup?: object}}
  */
 export function usePostcodeLookup(postcode) {
-  const { api, worker } = useAccount();
+  const { api } = useAccount();
   const isOnline = useIsOnline();
   const code = postcode.trim().toUpperCase();
   const isTyping = useDebouncedValue(code) !== code;
   const isPlausible = POSTCODE_PATTERN.test(code);
   const { data, error } = useQuery({
-    queryKey: ['postcode', worker.orgId, code],
+    queryKey: ['postcode', code],
     queryFn: ({ signal }) => api.lookupPostcode(code, { signal }),
     enabled: isPlausible && isOnline && !isTyping,
-    staleTime: Infinity,
-    retry: false,
   });
 
   if (!isPlausible) return { status: 'idle' };
   if (data) return { status: 'found', lookup: data };
   if (!isOnline) return { status: 'offline' };
   if (!error) return { status: 'loading' };
-  return { status: error.status === 404 ? 'notFound' : 'failed' };
+  return { status: isProblem(error, 404) ? 'notFound' : 'failed' };
 }

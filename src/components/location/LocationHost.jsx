@@ -11,7 +11,8 @@ import { SharingProblemSheet } from './SharingProblemSheet';
 export function LocationHost() {
   const { notifications } = useAdapters();
   const navigation = useNavigation();
-  const { prompt, hasShiftEnded, dismissPrompt, setOnShift } = useLocationSharing();
+  const { startPrompt, endReason, dismissPrompt, setOnShift } = useLocationSharing();
+  const prompt = endReason ?? startPrompt;
 
   useEffect(
     () =>
@@ -30,5 +31,7 @@ export function LocationHost() {
     setOnShift(true);
   }
 
-  return <SharingProblemSheet problem={prompt} hasShiftEnded={hasShiftEnded} onRetry={retry} onClose={dismissPrompt} />;
+  return (
+    <SharingProblemSheet problem={prompt} hasShiftEnded={endReason !== null} onRetry={retry} onClose={dismissPrompt} />
+  );
 }

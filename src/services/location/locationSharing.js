@@ -2,41 +2,30 @@ import { findAccessProblem } from '@/domain/location/access';
 
 import { requestForegroundAccess } from './requestAccess';
 import { bindTrackerToSession, logSharingError } from './trackerBinding';
+import { createStateStore } from '../emitter';
 
 /**
  * @typedef {object} SharingState
  * @property {boolean} isOnShift
  * @property {boolean} isStarting True from the worker's tap until the system prompts are answered.
  * @property {number | null} lastSentAt Device milliseconds.
- * @property {string | null} prompt The sheet to show: `background` or a key of SHARING_PROBLEMS.
- * @property {boolean} hasShiftEnded Whether `prompt` explains a shift that ended by itself.
+ * @property {string | null} startPrompt What follows an attempt to start: `background` or a key of SHARING_PROBLEMS.
+ * @property {string | null} endReason Why the shift ended by itself: a key of SHARING_PROBLEMS.
  */
+
+function toShiftState({ startedAt = null, lastSentAt = null, endReason = null } = {}) {
+  return { isOnShift: startedAt !== null, lastSentAt, endReason };
+}
 
 /** The worker's controls for location sharing, and the state that the screens show. */
 export function createLocationSharing({ adapters, session }) {
   const { location, notifications } = adapters;
-  const listeners = new Set();
-  const { getTracker, loadTracker } = bindTrackerToSession({ adapters, session, onChange: () => updateState({}) });
-  let flow = { isStarting: false, prompt: null };
-  let state = buildState();
-
-  /** @returns {SharingState} */
-  function buildState() {
-    const { startedAt = null, lastSentAt = null, endReason = null } = getTracker()?.store.getShift() ?? {};
-    return {
-      isOnShift: startedAt !== null,
-      isStarting: flow.isStarting,
-      lastSentAt,
-      prompt: endReason ?? flow.prompt,
-      hasShiftEnded: endReason !== null,
-    };
-  }
-
-  function updateState(flowChanges) {
-    flow = { ...flow, ...flowChanges };
-    state = buildState();
-    listeners.forEach((listener) => listener());
-  }
+  const { getState, subscribe, update } = createStateStore({ ...toShiftState(), isStarting: false, startPrompt: null });
+  const { getTracker, loadTracker } = bindTrackerToSession({
+    adapters,
+    session,
+    onChange: () => update(toShiftState(getTracker()?.store.getShift())),
+  });
 
   /** Resolves to the prompt that the worker sees next, or null. */
   async function requestAccessAndStart() {
@@ -53,13 +42,13 @@ export function createLocationSharing({ adapters, session }) {
   }
 
   async function startShift() {
-    if (state.isStarting || state.isOnShift) return;
-    updateState({ isStarting: true, prompt: null });
-    const prompt = await requestAccessAndStart().catch((error) => {
+    if (getState().isStarting || getState().isOnShift) return;
+    update({ isStarting: true, startPrompt: null });
+    const startPrompt = await requestAccessAndStart().catch((error) => {
       logSharingError(error);
       return 'failed';
     });
-    updateState({ isStarting: false, prompt });
+    update({ isStarting: false, startPrompt });
   }
 
   async function endShift() {
@@ -67,8 +56,8 @@ export function createLocationSharing({ adapters, session }) {
   }
 
   async function dismissPrompt() {
-    const changes = state.prompt === 'background' ? { hasSeenBackgroundPrompt: true } : { endReason: null };
-    updateState({ prompt: null });
+    const changes = getState().startPrompt === 'background' ? { hasSeenBackgroundPrompt: true } : { endReason: null };
+    update({ startPrompt: null });
     await getTracker()
       ?.store.update(() => changes)
       .catch(logSharingError);
@@ -79,13 +68,8 @@ export function createLocationSharing({ adapters, session }) {
     const tracker = await loadTracker();
     if (tracker?.store.isOnShift()) await tracker.recordFixes(fixes);
     else await location.stopUpdates();
-    return state.isOnShift;
+    return getState().isOnShift;
   }
 
-  function subscribe(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
-
-  return { getState: () => state, subscribe, startShift, endShift, dismissPrompt, processFixes };
+  return { getState, subscribe, startShift, endShift, dismissPrompt, processFixes };
 }

@@ -1,14 +1,15 @@
 import { LIMITS } from '@/domain/limits';
 
+import { IN_LIST, insertRows, toListParameter } from '../database/sql';
+
+const DELETE_OVERFLOW_SQL =
+  'DELETE FROM pings WHERE rowid <= (SELECT rowid FROM pings ORDER BY rowid DESC LIMIT 1 OFFSET ?)';
+
 /** Appends `pings` and drops the oldest ones beyond the queue's limit. */
 export async function enqueuePings(transaction, pings) {
-  for (const ping of pings) {
-    await transaction.run('INSERT INTO pings (id, ping) VALUES (?, ?)', [ping.id, JSON.stringify(ping)]);
-  }
-  await transaction.run(
-    'DELETE FROM pings WHERE rowid <= (SELECT rowid FROM pings ORDER BY rowid DESC LIMIT 1 OFFSET ?)',
-    [LIMITS.pingQueueSize],
-  );
+  const rows = pings.map((ping) => [ping.id, JSON.stringify(ping)]);
+  await insertRows(transaction, rows, (values) => `INSERT INTO pings (id, ping) VALUES ${values}`);
+  await transaction.run(DELETE_OVERFLOW_SQL, [LIMITS.pingQueueSize]);
 }
 
 /** Returns up to `limit` pings, newest first. */
@@ -18,7 +19,5 @@ export async function listNewestPings(database, limit) {
 }
 
 export function deletePings(transaction, pings) {
-  const placeholders = pings.map(() => '?').join(', ');
-  const ids = pings.map((ping) => ping.id);
-  return transaction.run(`DELETE FROM pings WHERE id IN (${placeholders})`, ids);
+  return transaction.run(`DELETE FROM pings WHERE id ${IN_LIST}`, [toListParameter(pings.map((ping) => ping.id))]);
 }

@@ -1,14 +1,13 @@
 import { logger } from '@/utils/logger';
 
 import { deletePings, listNewestPings } from './pingQueue';
+import { coalesceCalls } from '../taskQueue';
 
 // About 40 kB, which a weak connection sends within the request timeout.
 const BATCH_SIZE = 250;
 
 /** Sends the sharing state and the queued pings. A failure leaves both for the next call, so no method rejects. */
 export function createPingSender({ api, database }, store) {
-  let latestAttempt = Promise.resolve();
-  let waitingAttempt = null;
   let isFinalAttemptDue = false;
 
   async function sendSharingState() {
@@ -31,7 +30,6 @@ export function createPingSender({ api, database }, store) {
   }
 
   async function runAttempt() {
-    waitingAttempt = null;
     try {
       if (isFinalAttemptDue) {
         isFinalAttemptDue = false;
@@ -44,12 +42,7 @@ export function createPingSender({ api, database }, store) {
     }
   }
 
-  /** One attempt runs at a time, and all calls made meanwhile share the next one. */
-  function send() {
-    waitingAttempt ??= latestAttempt.then(runAttempt);
-    latestAttempt = waitingAttempt;
-    return waitingAttempt;
-  }
+  const send = coalesceCalls(runAttempt);
 
   /** The only attempt that sends pings after the shift has ended. */
   function sendFinal() {

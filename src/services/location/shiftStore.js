@@ -1,4 +1,4 @@
-import { getValue, setValue } from '@/services/database/keyValues';
+import { getValue, setValue } from '../database/keyValues';
 
 const SHIFT_KEY = 'shift';
 

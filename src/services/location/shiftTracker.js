@@ -2,11 +2,11 @@ import { findAccessProblem } from '@/domain/location/access';
 import { isAccurateFix, selectPingFixes } from '@/domain/location/pingFilter';
 import { ON_SHIFT_NOTIFICATION, SHARING_PROBLEMS } from '@/domain/location/sharingMessages';
 import { isFixInShift, isShiftExpired } from '@/domain/location/shift';
-import { createId } from '@/services/createId';
 
 import { enqueuePings } from './pingQueue';
 import { createPingSender } from './pingSender';
 import { openShiftStore } from './shiftStore';
+import { createId } from '../createId';
 
 const MAX_COORDINATES_AGE_MS = 5 * 60_000;
 

@@ -46,7 +46,8 @@ export function bindTrackerToSession({ adapters, session, onChange }) {
   });
 
   session.subscribeToSignOut(async () => {
-    await tracker?.end().catch(logSharingError);
+    const lastAttempt = tracker?.store.isOnShift() ? tracker.end() : tracker?.send();
+    await lastAttempt?.catch(logSharingError);
     // Notifications name this account's customers.
     await adapters.notifications.dismissAll().catch(logSharingError);
   });
