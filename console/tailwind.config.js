@@ -1,11 +1,7 @@
-import { fileURLToPath } from 'node:url';
-
-import { tailwindPreset } from '../src/styles/tailwindPreset.js';
-
-const sourceDirectory = fileURLToPath(new URL('./src', import.meta.url));
+import { tailwindPreset } from '../src/styles/tailwindPreset';
 
 export default {
-  content: [`${sourceDirectory}/**/*.{js,jsx}`],
+  content: { relative: true, files: ['./src/**/*.{js,jsx}'] },
   presets: [tailwindPreset],
   theme: { extend: { fontFamily: { sans: ['-apple-system', '"Segoe UI"', 'Roboto', 'system-ui', 'sans-serif'] } } },
 };

@@ -4,8 +4,6 @@ import react from '@vitejs/plugin-react';
 import tailwindcss from 'tailwindcss';
 import { defineConfig } from 'vite';
 
-import tailwindConfig from './tailwind.config.js';
-
 const resolvePath = (relativePath) => fileURLToPath(new URL(relativePath, import.meta.url));
 
 // `/jobs/:id` and `/jobs/import` are pages; only the image paths below a job belong to the API.
@@ -15,7 +13,7 @@ export default defineConfig({
   root: resolvePath('.'),
   plugins: [react()],
   resolve: { alias: { '@console': resolvePath('./src'), '@': resolvePath('../src') } },
-  css: { postcss: { plugins: [tailwindcss(tailwindConfig)] } },
+  css: { postcss: { plugins: [tailwindcss(resolvePath('./tailwind.config.js'))] } },
   // The Content-Security-Policy allows assets from the server's own origin, so none is inlined as a data URL.
   build: { assetsInlineLimit: 0 },
   server: {

@@ -15,6 +15,7 @@ const pageRoutes = [
   { index: true, element: <Navigate to="/board" replace /> },
   createLazyRoute('jobs', 'JobsPage', () => import('@console/pages/JobsPage')),
   createLazyRoute('jobs/import', 'JobImportPage', () => import('@console/pages/JobImportPage')),
+  createLazyRoute('jobs/:id', 'JobPage', () => import('@console/pages/JobPage')),
   createLazyRoute('billing', 'BillingPage', () => import('@console/pages/BillingPage')),
   createLazyRoute('billing/:id', 'DocumentPage', () => import('@console/pages/DocumentPage')),
   createLazyRoute('team', 'TeamPage', () => import('@console/pages/TeamPage')),

@@ -18,6 +18,7 @@ export const queryKeys = {
   documentList: (filters) => ['documents', 'list', filters],
   document: (documentId) => ['documents', 'detail', documentId],
   rejectedChanges: (workerId) => ['rejectedChanges', workerId],
+  workerPings: (workerId) => ['pings', workerId],
   pings: (workerId, day) => ['pings', workerId, day],
   postcode: (postcode) => ['postcodes', postcode],
   towns: (bounds) => ['towns', bounds],

@@ -39,7 +39,10 @@ export function createCacheUpdater(queryClient) {
         queryKeys.priceListItems,
         queryKeys.boards,
       ]),
-    location: ({ location }) => storeLocation(queryClient, location),
+    location: ({ location }) => {
+      storeLocation(queryClient, location);
+      invalidateKeys(queryClient, [queryKeys.workerPings(location.workerId)]);
+    },
     job: ({ jobId }) => jobIds.add(jobId),
     worker: ({ workerId }) => {
       workerIds.add(workerId);

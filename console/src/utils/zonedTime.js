@@ -13,9 +13,6 @@ export const getDay = (instant, timeZone) => lightFormat(createZonedDate(instant
 
 export const getClockTime = (instant, timeZone) => lightFormat(createZonedDate(instant, timeZone), 'HH:mm');
 
-export const isValidDay = (day) =>
-  /^[1-9]\d{3}-\d\d-\d\d$/.test(day) && !Number.isNaN(Date.parse(day)) && getDay(day, 'UTC') === day;
-
 export const shiftDay = (day, dayCount) => getDay(addDays(createZonedDate(day, 'UTC'), dayCount), 'UTC');
 
 /** Returns the epoch milliseconds at which the clocks of `timeZone` show `clockTime` on `day`. */

@@ -1,5 +1,6 @@
 import { Link, NavLink } from 'react-router';
 
+import { NewJobButton } from '@console/components/jobForm/NewJobButton';
 import { joinClasses } from '@console/utils/joinClasses';
 
 import { AccountMenu } from './AccountMenu';
@@ -42,6 +43,7 @@ export function TopBar({ connectionState }) {
       <div className="flex min-w-0 flex-1 basis-80 items-center justify-end gap-2">
         <LiveIndicator state={connectionState} />
         <JobSearch />
+        <NewJobButton variant="header" className="!h-9 !outline-white" />
         <AccountMenu />
       </div>
     </div>

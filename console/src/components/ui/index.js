@@ -22,5 +22,6 @@ export { StatusPill } from './StatusPill';
 export { Table } from './Table';
 export { Tabs } from './Tabs';
 export { TextInput } from './TextInput';
+export { TimeAgo } from './TimeAgo';
 export { ToastRegion } from './ToastRegion';
 export { showErrorToast, showToast } from './toasts';

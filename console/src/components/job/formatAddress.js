@@ -1,0 +1,2 @@
+export const formatAddress = ({ address, town, postcode }) =>
+  [address, [town, postcode].filter(Boolean).join(' ')].filter(Boolean).join(', ');

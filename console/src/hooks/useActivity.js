@@ -1,0 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { activityQuery } from '@console/api/queries';
+
+export const useActivity = () => useQuery(activityQuery);

@@ -1,0 +1,48 @@
+const STATUS_PHRASES = {
+  assigned: ['returned', 'to Assigned'],
+  en_route: ['started travel to'],
+  on_site: ['arrived at'],
+  paused: ['paused'],
+  completed: ['completed'],
+  cancelled: ['cancelled'],
+};
+
+const isSamePhotoRun = (first, second) =>
+  [first, second].every(({ kind }) => kind === 'photo_added') &&
+  first.jobId === second.jobId &&
+  first.actorName === second.actorName;
+
+/** Adds a `count` to each activity, merging consecutive photos of one job by one person. */
+export function groupActivities(activities) {
+  const groups = [];
+  for (const activity of activities) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup && isSamePhotoRun(lastGroup, activity)) lastGroup.count += 1;
+    else groups.push({ ...activity, count: 1 });
+  }
+  return groups;
+}
+
+/** Returns the words before and after the customer's name, such as `['Aisha Khan arrived at', '']`. */
+export function describeActivity(activity, formatMoney) {
+  if (activity.kind === 'signature_added') return [`${activity.signerName} signed for`, ''];
+  const [before, after = ''] = getPhrase(activity, formatMoney);
+  return [`${activity.actorName} ${before}`, after];
+}
+
+function getPhrase({ kind, statusFrom, statusTo, count, documentNumber, total, currency }, formatMoney) {
+  switch (kind) {
+    case 'job_created':
+      return ['created a job for'];
+    case 'status_changed':
+      return statusFrom === 'paused' && statusTo === 'on_site' ? ['resumed'] : STATUS_PHRASES[statusTo];
+    case 'photo_added':
+      return [count === 1 ? 'added a photo to' : `added ${count} photos to`];
+    case 'document_issued':
+      return [`issued ${documentNumber} for ${formatMoney(total, currency)} to`];
+    case 'change_rejected':
+      return ['made a change to', 'that was not applied'];
+    default:
+      return ['added a note to'];
+  }
+}
