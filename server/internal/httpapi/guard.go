@@ -1,0 +1,120 @@
+package httpapi
+
+import (
+	"context"
+	"net/http"
+	"net/url"
+	"strings"
+
+	"github.com/getkin/kin-openapi/openapi3filter"
+	"github.com/go-chi/chi/v5"
+
+	"fielddispatch/internal/auth"
+	"fielddispatch/internal/domain"
+)
+
+const sessionCookieName = "fd_session"
+
+type exchangeKey struct{}
+
+// exchange holds what the generated handler interface does not pass to a handler.
+type exchange struct {
+	request *http.Request
+	writer  http.ResponseWriter
+	session domain.Session
+}
+
+func getExchange(ctx context.Context) *exchange {
+	return ctx.Value(exchangeKey{}).(*exchange)
+}
+
+// getActor returns the signed-in account of an operation that is not public.
+func getActor(ctx context.Context) domain.Actor {
+	return getExchange(ctx).session.Actor
+}
+
+// guardOperation runs between routing and a handler. It authorizes and limits the request before validating it,
+// because validation reads the whole body.
+func (s *Server) guardOperation(next http.Handler) http.Handler {
+	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
+		w.Header().Set("Cache-Control", "no-store")
+		w.Header().Set("X-Content-Type-Options", "nosniff")
+		operation := s.operations[routeKey{r.Method, chi.RouteContext(r.Context()).RoutePattern()}]
+
+		session, err := s.authorize(r, operation)
+		if err == nil {
+			err = limitBody(w, r, operation.maxBodyBytes)
+		}
+		if err == nil {
+			err = validateRequest(r, operation)
+		}
+		if err != nil {
+			s.writeProblem(w, r, err)
+			return
+		}
+		ctx := context.WithValue(r.Context(), exchangeKey{}, &exchange{request: r, writer: w, session: session})
+		next.ServeHTTP(w, r.WithContext(ctx))
+	})
+}
+
+func (s *Server) authorize(r *http.Request, operation *operation) (domain.Session, error) {
+	if operation.tag == tagPublic {
+		return domain.Session{}, nil
+	}
+	session, err := s.authenticateRequest(r)
+	if err == nil && operation.tag != tagAccount && operation.tag != string(session.Actor.Role) {
+		err = domain.Errorf(domain.CodeForbidden, "the operation requires the %s role", operation.tag)
+	}
+	return session, err
+}
+
+// authenticateRequest uses the Authorization header if there is one, and otherwise the console's cookie.
+func (s *Server) authenticateRequest(r *http.Request) (domain.Session, error) {
+	if scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " "); strings.EqualFold(scheme, "Bearer") {
+		return s.authenticateAccessToken(r.Context(), token)
+	}
+	cookie, err := r.Cookie(sessionCookieName)
+	if err != nil {
+		return domain.Session{}, domain.Errorf(domain.CodeUnauthenticated, "an access token or a session cookie is required")
+	}
+	if r.Method != http.MethodGet {
+		if err := s.options.Browsers.checkOrigin(r); err != nil {
+			return domain.Session{}, err
+		}
+	}
+	return s.store.GetCookieSession(r.Context(), auth.HashToken(cookie.Value))
+}
+
+func (s *Server) authenticateAccessToken(ctx context.Context, token string) (domain.Session, error) {
+	sessionID, err := s.options.AccessTokens.Verify(token)
+	if err != nil {
+		return domain.Session{}, domain.Errorf(domain.CodeUnauthenticated, "the access token is invalid or expired")
+	}
+	return s.store.GetBearerSession(ctx, sessionID)
+}
+
+func limitBody(w http.ResponseWriter, r *http.Request, maxBodyBytes int64) error {
+	if r.ContentLength > maxBodyBytes {
+		return &http.MaxBytesError{Limit: maxBodyBytes}
+	}
+	r.Body = http.MaxBytesReader(w, r.Body, maxBodyBytes)
+	return nil
+}
+
+func validateRequest(r *http.Request, operation *operation) error {
+	routeParams := chi.RouteContext(r.Context()).URLParams
+	pathParams := make(map[string]string, len(routeParams.Keys))
+	for index, key := range routeParams.Keys {
+		pathParams[key] = routeParams.Values[index]
+		if unescaped, err := url.PathUnescape(pathParams[key]); err == nil {
+			pathParams[key] = unescaped
+		}
+	}
+	err := openapi3filter.ValidateRequest(r.Context(), &openapi3filter.RequestValidationInput{
+		Request: r, PathParams: pathParams, Route: operation.route, Options: operation.validationOptions,
+	})
+	if err != nil {
+		return describeRequestError(err)
+	}
+	return nil
+}

@@ -1,0 +1,118 @@
+// Package store holds all SQL. Every query names the organization, or a record that was found through it.
+//
+// A public method owns its transaction. Writers take locks in one order, so they cannot deadlock:
+// a worker's push lock, jobs by id, the organization's job number counter, sync counters by worker id.
+package store
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"fielddispatch/internal/config"
+	"fielddispatch/internal/domain"
+	"fielddispatch/internal/events"
+)
+
+const defaultConnectTimeout = 5 * time.Second
+
+// Options configures a Store.
+type Options struct {
+	Database config.Database
+	Logger   *slog.Logger
+	// Now is the clock. It defaults to time.Now.
+	Now func() time.Time
+	// CanSendEmail says whether the server has a mailer.
+	CanSendEmail bool
+}
+
+// Store is the PostgreSQL database.
+type Store struct {
+	pool         *pgxpool.Pool
+	publisher    *events.Publisher
+	phoneStates  phoneStateBuffer
+	logger       *slog.Logger
+	clock        func() time.Time
+	canSendEmail bool
+}
+
+// querier is the pool or a transaction.
+type querier interface {
+	Query(ctx context.Context, sql string, args ...any) (pgx.Rows, error)
+	QueryRow(ctx context.Context, sql string, args ...any) pgx.Row
+	SendBatch(ctx context.Context, batch *pgx.Batch) pgx.BatchResults
+}
+
+// Open returns a Store that connects on first use, so a server can start before its database.
+func Open(ctx context.Context, options Options) (*Store, error) {
+	poolConfig, err := parsePoolConfig(options.Database.URL)
+	if err != nil {
+		return nil, err
+	}
+	poolConfig.MaxConns = options.Database.MaxConnections
+	poolConfig.AfterConnect = registerTypes
+	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if options.Now == nil {
+		options.Now = time.Now
+	}
+	return &Store{
+		pool:         pool,
+		publisher:    events.NewPublisher(pool, options.Logger),
+		logger:       options.Logger,
+		clock:        options.Now,
+		canSendEmail: options.CanSendEmail,
+	}, nil
+}
+
+func parsePoolConfig(databaseURL string) (*pgxpool.Config, error) {
+	poolConfig, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		// The parser's message quotes the connection string, which may hold a password.
+		return nil, errors.New("DATABASE_URL is not a valid PostgreSQL connection string")
+	}
+	if poolConfig.ConnConfig.ConnectTimeout == 0 {
+		poolConfig.ConnConfig.ConnectTimeout = defaultConnectTimeout
+	}
+	return poolConfig, nil
+}
+
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	utcCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
+	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: utcCodec})
+	return nil
+}
+
+// Close writes what is buffered and closes the connections.
+func (s *Store) Close() {
+	s.FlushPhoneStates()
+	s.publisher.Flush()
+	s.pool.Close()
+}
+
+// Pool returns the connection pool, for the task queue, the event listener and metrics.
+func (s *Store) Pool() *pgxpool.Pool {
+	return s.pool
+}
+
+// Ping returns an error unless the database answers.
+func (s *Store) Ping(ctx context.Context) error {
+	return s.pool.Ping(ctx)
+}
+
+func (s *Store) now() time.Time {
+	return domain.NormalizeTime(s.clock())
+}
+
+// read runs queries in one snapshot.
+func (s *Store) read(ctx context.Context, query func(tx pgx.Tx) error) error {
+	return pgx.BeginTxFunc(ctx, s.pool, pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}, query)
+}
