@@ -148,3 +148,20 @@ export function buildDocument({ lineItems = [buildLineItem()], ...overrides } = 
     ...overrides,
   };
 }
+
+/** Builds a pending outbox entry that adds a note. */
+export const buildEntry = defineFactory(() => ({
+  id: createId(),
+  jobId: createId(),
+  entity: 'progressReport',
+  op: 'create',
+  recordId: createId(),
+  payload: { note: 'Isolated the supply.', statusFrom: 'assigned', createdAt: EARLIER_TIME },
+  createdAt: EARLIER_TIME,
+  context: { jobLabel: 'Harbor Dental (J-1042)' },
+  author: buildWorker(),
+  state: 'pending',
+  attempts: 0,
+  nextAttemptAt: 0,
+  lastError: null,
+}));

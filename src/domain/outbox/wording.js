@@ -79,7 +79,7 @@ const NOTICE_DESCRIBERS = {
     title: `${DOCUMENT_LABELS[kind]} number changed`,
     message: `${originalNumber} was already in use, so it is now ${number}. The office can find it by either number.`,
   }),
-  job_cancelled: () => ({ title: 'Job cancelled', message: 'The office cancelled this job. You do not need to go.' }),
+  job_cancelled: () => ({ title: 'Job cancelled', message: 'The office cancelled this job. No more work is needed.' }),
   job_removed: () => ({
     title: 'No longer assigned to you',
     message: 'It has left your list. Your notes, photos, signatures and invoices still go to the office.',

@@ -20,10 +20,10 @@ function syncAfterBackoff({ sync, clock }) {
   let timer;
   function scheduleRetry({ nextRetryAt }) {
     clearTimeout(timer);
-    const delayMs = nextRetryAt - clock.getDeviceTime();
-    if (nextRetryAt !== null && delayMs > -RETRY_TIMER_MARGIN_MS) {
-      timer = setTimeout(sync.run, Math.min(delayMs, SYNC_INTERVAL_MS) + RETRY_TIMER_MARGIN_MS);
-    }
+    if (nextRetryAt === null) return;
+    const delayMs = nextRetryAt + RETRY_TIMER_MARGIN_MS - clock.getDeviceTime();
+    // A longer delay is scheduled later, when a periodic sync updates the status.
+    if (delayMs > 0 && delayMs <= SYNC_INTERVAL_MS) timer = setTimeout(sync.run, delayMs);
   }
   const unsubscribe = sync.subscribeToStatus(scheduleRetry);
   return () => {
