@@ -8,7 +8,6 @@ import { ServicesProvider } from '@/contexts/ServicesContext';
 
 import { createTestServices } from './services';
 import { createFakeDeviceAdapters } from '../dev/fakes/device';
-import { createFakeLocationAdapters } from '../dev/fakes/location';
 
 const Stack = createNativeStackNavigator();
 
@@ -26,7 +25,7 @@ const ROUTE_NAMES = [
 const BlankScreen = () => null;
 
 function createEnvironment(options) {
-  const adapters = { ...createFakeDeviceAdapters(options), ...createFakeLocationAdapters(), ...options.adapters };
+  const adapters = { ...createFakeDeviceAdapters(options), ...options.adapters };
   return createTestServices({ ...options, adapters });
 }
 
@@ -65,5 +64,5 @@ export async function renderScreen(Screen, { params, screens, ...options } = {})
       <ToastHost />
     </ServicesProvider>,
   );
-  return { ...environment, navigation };
+  return Object.assign(environment, { navigation });
 }

@@ -6,6 +6,7 @@ const schemeIndependentColors = {
   headerMuted: '#A8ADB7',
   headerControl: '#303033',
   headerAccent: '#34D399',
+  headerWarning: '#FCD34D',
   switchOn: '#059669',
 };
 

@@ -22,6 +22,14 @@ export function formatDuration(totalMinutes) {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+export function formatTimeAgo(value, now = new Date()) {
+  const minutes = differenceInMinutes(now, toDate(value));
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  const hours = Math.floor(minutes / 60);
+  return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
+}
+
 /** Creates formatters for the phone's clock and date order. Each takes a Date, an ISO string or a timestamp. */
 export function createDateFormatters({ languageTag, uses24HourClock }) {
   const patterns = MONTH_FIRST_LANGUAGE_TAG.test(languageTag) ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
@@ -50,14 +58,6 @@ export function createDateFormatters({ languageTag, uses24HourClock }) {
       return `${formatTime(start)} – ${format(end, 'EEE')} ${formatTime(end)}`;
     const sharesDayPeriod = !uses24HourClock && format(start, 'a') === format(end, 'a');
     return `${sharesDayPeriod ? format(start, 'h:mm') : formatTime(start)} – ${formatTime(end)}`;
-  }
-
-  function formatTimeAgo(value, now = new Date()) {
-    const minutes = differenceInMinutes(now, toDate(value));
-    if (minutes < 1) return 'just now';
-    if (minutes < 60) return `${minutes} min ago`;
-    const hours = Math.floor(minutes / 60);
-    return hours < 48 ? `${hours} h ago` : `${Math.floor(hours / 24)} days ago`;
   }
 
   return {

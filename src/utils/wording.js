@@ -3,3 +3,11 @@ export const formatCount = (count, singular, plural = `${singular}s`) => `${coun
 
 /** Joins the non-empty `parts` with a middle dot. */
 export const joinDetails = (...parts) => parts.filter(Boolean).join(' · ');
+
+export function getInitials(displayName) {
+  const words = displayName.trim().split(/\s+/).slice(0, 2);
+  return words
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
+}

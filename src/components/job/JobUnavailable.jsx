@@ -7,6 +7,7 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useGoBack } from '@/hooks/useGoBack';
 
 const EXPLANATIONS = {
   removed: {
@@ -30,6 +31,7 @@ const EXPLANATIONS = {
 /** Replaces a job's screen. `reason` is `removed`, `cancelled`, `completed` or `unreadable`. */
 export function JobUnavailable({ reason, onRetry }) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const explanation = EXPLANATIONS[reason];
   useAnnouncement(explanation.title);
 
@@ -37,7 +39,7 @@ export function JobUnavailable({ reason, onRetry }) {
     removed: { label: 'Back to jobs', onPress: () => navigation.popTo('Tabs', { screen: 'Jobs' }) },
     unreadable: { label: 'Try again', onPress: onRetry },
   };
-  const action = actions[reason] ?? { label: 'Back to the job', onPress: () => navigation.goBack() };
+  const action = actions[reason] ?? { label: 'Back to the job', onPress: goBack };
 
   return (
     <EmptyState {...explanation}>

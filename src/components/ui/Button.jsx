@@ -17,6 +17,7 @@ const VARIANTS = {
 
 const SIZES = {
   large: { className: 'min-h-14 px-5', textVariant: 'body', iconSize: 20 },
+  medium: { className: 'min-h-12 px-3', textVariant: 'body', iconSize: 18 },
   small: { className: 'min-h-12 px-4', textVariant: 'supporting', iconSize: 18 },
 };
 

@@ -1,10 +1,14 @@
-import { useEffect } from 'react';
+import { createContext, useContext, useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useModalQueue } from '@/hooks/useModalQueue';
+
 import { Text } from './Text';
+
+const IsInSheetContext = createContext(false);
 
 // withTiming skips the animation when the system asks for reduced motion.
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -68,11 +72,14 @@ function SheetPanel({ title, subtitle, footer, onClose, children }) {
 
 /**
  * A bottom sheet whose children scroll above a pinned `footer`. Children are mounted only while it is visible.
- * iOS presents one modal at a time, so it closes without an animation, and a second sheet that opens on top of it
- * must be one of its children.
+ * A sheet opens on top of another only as its child; otherwise it waits for the other to close. Closing is not
+ * animated, because iOS cannot present the next modal until the last one is gone.
  */
 export function Sheet({ isVisible, ...panelProps }) {
-  if (!isVisible) return null;
+  const isInSheet = useContext(IsInSheetContext);
+  const isFirstInQueue = useModalQueue(isVisible && !isInSheet);
+  if (!isVisible || !(isInSheet || isFirstInQueue)) return null;
+
   return (
     <Modal
       transparent
@@ -82,7 +89,9 @@ export function Sheet({ isVisible, ...panelProps }) {
       onRequestClose={panelProps.onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <SheetPanel {...panelProps} />
+        <IsInSheetContext value={true}>
+          <SheetPanel {...panelProps} />
+        </IsInSheetContext>
       </GestureHandlerRootView>
     </Modal>
   );

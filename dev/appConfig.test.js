@@ -1,0 +1,34 @@
+import createAppConfig from '../app.config';
+import { expo as config } from '../app.json';
+
+const originalEnvironment = process.env;
+
+function createConfigWith(environment) {
+  process.env = environment;
+  try {
+    return createAppConfig({ config });
+  } finally {
+    process.env = originalEnvironment;
+  }
+}
+
+test.each([undefined, '', 'dispatch.example.com', 'http://dispatch.example.com'])(
+  'a release refuses API_URL=%p',
+  (apiUrl) => {
+    expect(() => createConfigWith({ API_URL: apiUrl })).toThrow('API_URL must be an https:// URL');
+  },
+);
+
+test('a development client accepts plain HTTP', () => {
+  const { extra } = createConfigWith({ API_URL: 'http://localhost:8080', APP_VARIANT: 'development' });
+  expect(extra.apiUrl).toBe('http://localhost:8080');
+});
+
+test('the app learns which platforms have a map key, but not the keys', () => {
+  const { extra } = createConfigWith({ API_URL: 'https://dispatch.example.com', GOOGLE_MAPS_ANDROID_KEY: 'key' });
+  expect(extra).toEqual({ apiUrl: 'https://dispatch.example.com', hasMapKey: { android: true, ios: false } });
+});
+
+test('local data stays out of Android backups', () => {
+  expect(createConfigWith({ API_URL: 'https://dispatch.example.com' }).android.allowBackup).toBe(false);
+});
