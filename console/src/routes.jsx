@@ -13,6 +13,8 @@ const createLazyRoute = (path, exportName, importPage) => ({
 
 const pageRoutes = [
   { index: true, element: <Navigate to="/board" replace /> },
+  createLazyRoute('board', 'BoardPage', () => import('@console/pages/BoardPage')),
+  createLazyRoute('map', 'MapPage', () => import('@console/pages/MapPage')),
   createLazyRoute('jobs', 'JobsPage', () => import('@console/pages/JobsPage')),
   createLazyRoute('jobs/import', 'JobImportPage', () => import('@console/pages/JobImportPage')),
   createLazyRoute('jobs/:id', 'JobPage', () => import('@console/pages/JobPage')),

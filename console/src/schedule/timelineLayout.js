@@ -43,3 +43,15 @@ export function layOutJobs(jobs, dayBounds) {
   });
   return { laneCount: Math.max(laneEnds.length, 1), blocks };
 }
+
+const DEFAULT_START_OFFSET_MS = 8 * HOUR_MS;
+const MAX_LEAD_BEFORE_NOW_MS = 4 * HOUR_MS;
+
+/** Returns the instant at the left edge when a day opens: the hour of its first job, but today keeping now in view. */
+export function getInitialInstant(jobs, dayBounds, now) {
+  const starts = jobs.map((job) => getJobInterval(job).start).filter((start) => start >= dayBounds.start);
+  const firstStart = starts.length > 0 ? Math.min(...starts) : dayBounds.start + DEFAULT_START_OFFSET_MS;
+  const isToday = now >= dayBounds.start && now < dayBounds.end;
+  const instant = isToday ? Math.min(Math.max(firstStart, now - MAX_LEAD_BEFORE_NOW_MS), now - HOUR_MS) : firstStart;
+  return listHourStarts(dayBounds).findLast((hourStart) => hourStart <= instant) ?? dayBounds.start;
+}

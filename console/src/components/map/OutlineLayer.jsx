@@ -1,0 +1,38 @@
+import { useQuery } from '@tanstack/react-query';
+import { geoJSON, layerGroup } from 'leaflet';
+import { useEffect } from 'react';
+import unitedStatesAtlasUrl from 'us-atlas/counties-10m.json?url';
+import worldAtlasUrl from 'world-atlas/countries-50m.json?url';
+
+import { fetchJson } from '@console/api/client';
+import { queryKeys } from '@console/api/queryKeys';
+import { useOrganization } from '@console/hooks/useOrganization';
+
+import { useMap } from './MapCanvas';
+import { createOutlines } from './outlines';
+
+const LINE_OPTIONS = { pane: 'outlines', interactive: false, weight: 1 };
+const AREA_OPTIONS = { ...LINE_OPTIONS, fillOpacity: 1, className: 'fill-surface stroke-outline/70' };
+const BORDER_OPTIONS = { ...LINE_OPTIONS, className: 'stroke-outline/25' };
+
+export function OutlineLayer() {
+  const map = useMap();
+  const { country } = useOrganization();
+  const { data: outlines } = useQuery({
+    queryKey: queryKeys.outlines(country),
+    queryFn: async () => {
+      const urls = country === 'US' ? [worldAtlasUrl, unitedStatesAtlasUrl] : [worldAtlasUrl];
+      return createOutlines(...(await Promise.all(urls.map((url) => fetchJson(url, { timeout: 0 })))));
+    },
+    staleTime: 'static',
+  });
+
+  useEffect(() => {
+    if (!outlines) return undefined;
+    const layers = layerGroup([geoJSON(outlines.areas, AREA_OPTIONS), geoJSON(outlines.borders, BORDER_OPTIONS)]);
+    layers.addTo(map);
+    return () => layers.remove();
+  }, [map, outlines]);
+
+  return null;
+}

@@ -1,0 +1,71 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { fetchJson } from '@console/api/client';
+import { queryKeys } from '@console/api/queryKeys';
+import { useDebouncedValue } from '@console/hooks/useDebouncedValue';
+
+import { useMap } from './MapCanvas';
+import { MapMarker } from './MapMarker';
+
+const MIN_ZOOM = 4;
+const LABEL_WIDTH_PX = 130;
+const LABEL_HEIGHT_PX = 40;
+
+const clamp = (value, limit) => Math.min(Math.max(value, -limit), limit);
+
+function getView(map) {
+  const bounds = map.getBounds();
+  return {
+    zoom: map.getZoom(),
+    bounds: {
+      south: clamp(bounds.getSouth(), 90),
+      north: clamp(bounds.getNorth(), 90),
+      west: clamp(bounds.getWest(), 180),
+      east: clamp(bounds.getEast(), 180),
+    },
+  };
+}
+
+/** Keeps each town whose label covers no earlier one. The server sends the largest towns first. */
+function selectLegibleTowns(towns, map, zoom) {
+  const labels = [];
+  for (const town of towns) {
+    const { x, y } = map.project([town.lat, town.lng], zoom);
+    const isCovering = (label) => Math.abs(label.x - x) < LABEL_WIDTH_PX && Math.abs(label.y - y) < LABEL_HEIGHT_PX;
+    if (!labels.some(isCovering)) labels.push({ town, x, y });
+  }
+  return labels.map(({ town }) => town);
+}
+
+/** The names of the towns in view, from the server's postcode table. */
+export function TownLabels() {
+  const map = useMap();
+  const [view, setView] = useState(() => getView(map));
+  const { zoom, bounds } = useDebouncedValue(view);
+
+  useEffect(() => {
+    const updateView = () => setView(getView(map));
+    map.on('moveend', updateView);
+    return () => map.off('moveend', updateView);
+  }, [map]);
+
+  const { data: towns = [] } = useQuery({
+    queryKey: queryKeys.towns(bounds),
+    queryFn: async ({ signal }) => (await fetchJson('/dispatch/towns', { params: bounds, signal })).towns,
+    enabled: zoom >= MIN_ZOOM,
+    placeholderData: keepPreviousData,
+  });
+
+  if (view.zoom < MIN_ZOOM) return null;
+  return selectLegibleTowns(towns, map, view.zoom).map(({ town, lat, lng }) => (
+    <MapMarker key={`${town}:${lat}:${lng}`} lat={lat} lng={lng} pane="towns">
+      <span
+        aria-hidden
+        className="absolute max-w-32 -translate-x-1/2 translate-y-1 truncate text-xs font-medium text-muted"
+      >
+        {town}
+      </span>
+    </MapMarker>
+  ));
+}
