@@ -22,7 +22,8 @@ test('the form and the photo come back after Android ended the app behind the ca
   await waitFor(() => expect(adapters.photoPicker.selectImages).toHaveBeenCalled());
 
   screen.unmount();
-  await renderScreen(PhotoHost, { screens, environment: await environment.restart() });
+  await environment.restart();
+  await renderScreen(PhotoHost, { screens, environment });
 
   expect(await screen.findByDisplayValue('RH-4471')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Photo 1, Waiting to upload' })).toBeOnTheScreen();
