@@ -21,7 +21,7 @@ function getUnavailableReason(record, query, isOnline) {
     return isOnline ? 'downloadFailed' : 'offline';
   }
   if (query.data !== null) return null;
-  return record.uploadState === 'uploaded' ? 'notUploaded' : 'missing';
+  return record.isPending ? 'missing' : 'notUploaded';
 }
 
 /**
