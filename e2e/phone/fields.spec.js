@@ -69,7 +69,10 @@ test('a worker whose edit lost sees both values and can send theirs again', asyn
 });
 
 test('a date picked in Auckland is the same day in Los Angeles', async ({ company, worker, addPhone }) => {
-  const job = await createJobWithField({ company, worker }, { key: 'next_service', label: 'Next service', type: 'date' });
+  const job = await createJobWithField(
+    { company, worker },
+    { key: 'next_service', label: 'Next service', type: 'date' },
+  );
   const auckland = await addPhone({ timezoneId: 'Pacific/Auckland' });
   await auckland.signIn(worker);
   await openJob(auckland.page, job);

@@ -27,7 +27,11 @@ test('acceptance 11: a job with 10 photos refuses another', async ({ server, com
   await expect(getButton(page, /Take a photo|Choose from gallery/)).toHaveCount(0);
 });
 
-test('a 4032 x 3024 photo with EXIF orientation 6 is stored upright at 1200 x 1600', async ({ company, worker, phone }) => {
+test('a 4032 x 3024 photo with EXIF orientation 6 is stored upright at 1200 x 1600', async ({
+  company,
+  worker,
+  phone,
+}) => {
   const { page } = phone;
   const job = await company.createJob({ assigneeId: worker.id });
   await phone.signIn(worker);
@@ -45,7 +49,11 @@ test('a 4032 x 3024 photo with EXIF orientation 6 is stored upright at 1200 x 16
   });
 });
 
-test('photos captioned and deleted offline survive a restart and reach the office', async ({ company, worker, phone }) => {
+test('photos captioned and deleted offline survive a restart and reach the office', async ({
+  company,
+  worker,
+  phone,
+}) => {
   const { page } = phone;
   const job = await company.createJob({ assigneeId: worker.id });
   await phone.signIn(worker);
@@ -64,12 +72,19 @@ test('photos captioned and deleted offline survive a restart and reach the offic
   await phone.restart();
   await phone.goOnline();
 
-  await expect.poll(async () => (await company.getJob(job.id)).photos).toMatchObject([{ caption: 'New valve', remotePath: expect.any(String) }]);
+  await expect
+    .poll(async () => (await company.getJob(job.id)).photos)
+    .toMatchObject([{ caption: 'New valve', remotePath: expect.any(String) }]);
   const [photo] = await waitForPhotos(company, job, 1);
   expect(await inspectImage(page, company, photo)).toMatchObject({ width: 300, height: 200 });
 });
 
-test("another phone's photo is there offline without having been opened", async ({ server, company, worker, phone }) => {
+test("another phone's photo is there offline without having been opened", async ({
+  server,
+  company,
+  worker,
+  phone,
+}) => {
   const { page } = phone;
   const job = await company.createJob({ assigneeId: worker.id });
   await uploadPhotos({ server, worker, job }, [await createJpeg(page)]);

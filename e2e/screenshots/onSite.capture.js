@@ -1,7 +1,27 @@
 import { captureScreen, test } from '../support/fixtures';
-import { arriveOnSite, createJpeg, drawSignature, FAULT_TYPE_FIELD, getButton, openJob, selectPhotos, uploadPhotos } from '../support/onSite';
+import {
+  arriveOnSite,
+  createJpeg,
+  drawSignature,
+  FAULT_TYPE_FIELD,
+  getButton,
+  openJob,
+  selectPhotos,
+  uploadPhotos,
+} from '../support/onSite';
 
-const BRANDS = ['A. O. Smith', 'Bosch', 'Bradford White', 'Navien', 'Noritz', 'Rheem', 'Rinnai', 'Ruud', 'State', 'Takagi'];
+const BRANDS = [
+  'A. O. Smith',
+  'Bosch',
+  'Bradford White',
+  'Navien',
+  'Noritz',
+  'Rheem',
+  'Rinnai',
+  'Ruud',
+  'State',
+  'Takagi',
+];
 
 const FIELD_DEFINITIONS = [
   FAULT_TYPE_FIELD,
@@ -27,7 +47,9 @@ async function openPreparedJob({ server, company, worker, phone }, photoCount) {
   const { page } = phone;
   for (const definition of FIELD_DEFINITIONS) await company.api.post('/dispatch/field-definitions', definition);
   const job = await company.createJob({ assigneeId: worker.id, fieldValues: FIELD_VALUES });
-  const photos = await Promise.all(Array.from({ length: photoCount }, (_, index) => createJpeg(page, { hue: index * 70 })));
+  const photos = await Promise.all(
+    Array.from({ length: photoCount }, (_, index) => createJpeg(page, { hue: index * 70 })),
+  );
   await uploadPhotos({ server, worker, job }, photos);
   await phone.signIn(worker);
   await openJob(page, job);

@@ -32,7 +32,10 @@ export async function drawSignature(page) {
     const progress = index / SIGNATURE_POINT_COUNT;
     const angle = progress * Math.PI * 9;
     const radius = 34 - progress * 20;
-    await page.mouse.move(x + width * (0.2 + progress * 0.5) - Math.cos(angle) * 14, y + height * 0.58 + Math.sin(angle) * radius);
+    await page.mouse.move(
+      x + width * (0.2 + progress * 0.5) - Math.cos(angle) * 14,
+      y + height * 0.58 + Math.sin(angle) * radius,
+    );
     if (index === 0) await page.mouse.down();
   }
   await page.mouse.up();
@@ -50,7 +53,10 @@ function drawJpeg({ width, height, hue }) {
 }
 
 function insertOrientation(jpeg, orientation) {
-  const exifSegment = Buffer.from(`ffe100224578696600004d4d002a0000000800010112000300000001000${orientation}000000000000`, 'hex');
+  const exifSegment = Buffer.from(
+    `ffe100224578696600004d4d002a0000000800010112000300000001000${orientation}000000000000`,
+    'hex',
+  );
   return Buffer.concat([jpeg.subarray(0, 2), exifSegment, jpeg.subarray(2)]);
 }
 
@@ -62,7 +68,10 @@ export async function createJpeg(page, { width = 800, height = 600, hue = 210, o
 
 /** Selects `buffers` in the gallery of the open Add photos sheet. */
 export async function selectPhotos(page, buffers) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), getButton(page, 'Choose from gallery').click()]);
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    getButton(page, 'Choose from gallery').click(),
+  ]);
   await chooser.setFiles(buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })));
 }
 

@@ -100,7 +100,9 @@ describe('field lists', () => {
   });
 
   test('the recorded values include those of archived fields', () => {
-    const fieldValues = ['archived', 'signature_required'].map((fieldKey) => buildFieldValue({ fieldKey, value: 'true' }));
+    const fieldValues = ['archived', 'signature_required'].map((fieldKey) =>
+      buildFieldValue({ fieldKey, value: 'true' }),
+    );
 
     const recordedFields = listRecordedFields(buildJob({ fieldValues }), definitions);
 

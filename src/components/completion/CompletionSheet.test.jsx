@@ -56,7 +56,9 @@ test('Complete and invoice completes the job and opens a new invoice', async () 
 
   pressButton('Complete and invoice');
 
-  await waitFor(() => expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Document', params: { kind: 'invoice' } }));
+  await waitFor(() =>
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'Document', params: { kind: 'invoice' } }),
+  );
   expect(await getStatus()).toBe('completed');
 });
 

@@ -14,17 +14,24 @@ const fieldDefinitions = [
 
 function Sections({ route }) {
   const { job } = useJob(route.params.jobId);
-  return job && (
-    <>
-      <WorkSection job={job} />
-      <RecordedWork job={job} />
-    </>
+  return (
+    job && (
+      <>
+        <WorkSection job={job} />
+        <RecordedWork job={job} />
+      </>
+    )
   );
 }
 
 async function renderSections(jobOverrides) {
   const job = buildJob({ status: 'on_site', ...jobOverrides });
-  const { account } = await renderScreen(Sections, { params: { jobId: job.id }, jobs: [job], fieldDefinitions, isOnline: false });
+  const { account } = await renderScreen(Sections, {
+    params: { jobId: job.id },
+    jobs: [job],
+    fieldDefinitions,
+    isOnline: false,
+  });
   return { account, job };
 }
 

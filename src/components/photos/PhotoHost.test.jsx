@@ -14,7 +14,13 @@ test('the form and the photo come back after Android ended the app behind the ca
   const fieldDefinitions = [buildFieldDefinition({ key: 'serial', label: 'Serial number', type: 'text' })];
   const adapters = createStubMediaAdapters({ interruptedUris: ['file:///cache/camera.jpg'] });
   adapters.photoPicker.selectImages.mockReturnValue(new Promise(() => {}));
-  const environment = await renderScreen(PhotoHost, { screens, jobs: [job], fieldDefinitions, adapters, isOnline: false });
+  const environment = await renderScreen(PhotoHost, {
+    screens,
+    jobs: [job],
+    fieldDefinitions,
+    adapters,
+    isOnline: false,
+  });
   act(() => environment.navigation.navigate('EditFields', { jobId: job.id }));
   fireEvent.changeText(await screen.findByLabelText('Serial number'), 'RH-4471');
   fireEvent.press(screen.getByRole('button', { name: 'Add photo' }));

@@ -249,7 +249,14 @@ describe('an issued document', () => {
   const buildQuote = () => buildIssued({ kind: 'quote', number: 'Q-7K2-0003' });
 
   it('shows the company and the customer as they were at issue', async () => {
-    const issuer = { name: 'Old Name Ltd', address: '', phone: '', taxId: '12-345', paymentTerms: 'Net 14', footer: '' };
+    const issuer = {
+      name: 'Old Name Ltd',
+      address: '',
+      phone: '',
+      taxId: '12-345',
+      paymentTerms: 'Net 14',
+      footer: '',
+    };
     const customer = { name: 'Former Tenant', address: '1 Old Rd', town: null, postcode: null };
 
     await renderDocument({ document: buildIssued({ issuer, customer }) });

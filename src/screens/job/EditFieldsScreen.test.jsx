@@ -24,7 +24,14 @@ async function renderForm({ values = {}, status = 'on_site', focusFieldKey, ...o
   const job = buildJob({ status, fieldValues });
   const params = { jobId: job.id, focusFieldKey };
   const adapters = createStubMediaAdapters();
-  const environment = await renderScreen(EditFieldsScreen, { params, jobs: [job], fieldDefinitions, adapters, isOnline: false, ...options });
+  const environment = await renderScreen(EditFieldsScreen, {
+    params,
+    jobs: [job],
+    fieldDefinitions,
+    adapters,
+    isOnline: false,
+    ...options,
+  });
   await screen.findByText(status === 'on_site' ? 'Pressure' : /This job/);
   return { ...environment, job, params };
 }

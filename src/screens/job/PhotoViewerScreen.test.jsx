@@ -6,11 +6,21 @@ import { buildJob, buildPhoto } from '../../../testing/factories';
 import { createStubMediaAdapters } from '../../../testing/media';
 import { renderScreen } from '../../../testing/render';
 
-async function renderViewer({ captions = ['Before', 'After'], status = 'on_site', remotePath = '/photo', isOnline = false } = {}) {
+async function renderViewer({
+  captions = ['Before', 'After'],
+  status = 'on_site',
+  remotePath = '/photo',
+  isOnline = false,
+} = {}) {
   const photos = captions.map((caption) => buildPhoto({ caption, remotePath }));
   const job = buildJob({ status, photos });
   const params = { jobId: job.id, photoId: photos.at(-1).id };
-  const environment = await renderScreen(PhotoViewerScreen, { params, jobs: [job], adapters: createStubMediaAdapters(), isOnline });
+  const environment = await renderScreen(PhotoViewerScreen, {
+    params,
+    jobs: [job],
+    adapters: createStubMediaAdapters(),
+    isOnline,
+  });
   await screen.findByText(`Photo ${photos.length} of ${photos.length}`);
   const listCaptions = async () => (await environment.account.jobs.getJob(job.id)).photos.map(({ caption }) => caption);
   return { ...environment, listCaptions };
@@ -30,7 +40,9 @@ test('the arrows step through the photos', async () => {
 test('a swipe to the right shows the previous photo', async () => {
   await renderViewer();
 
-  await act(async () => fireGestureHandler(getByGestureTestId('photo-pan'), [{ translationX: 0 }, { translationX: 120 }]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('photo-pan'), [{ translationX: 0 }, { translationX: 120 }]),
+  );
 
   expect(await screen.findByText('Photo 1 of 2')).toBeOnTheScreen();
 });

@@ -8,7 +8,14 @@ import { buildJob } from '../../../testing/factories';
 import { createStubMediaAdapters } from '../../../testing/media';
 import { renderScreen } from '../../../testing/render';
 
-const LINE = [{ points: [{ x: 10, y: 10 }, { x: 120, y: 40 }] }];
+const LINE = [
+  {
+    points: [
+      { x: 10, y: 10 },
+      { x: 120, y: 40 },
+    ],
+  },
+];
 const DOT = [{ points: [{ x: 10, y: 10 }] }];
 
 async function renderSignature() {
@@ -42,7 +49,9 @@ async function acceptSignature({ navigation }) {
 
 async function listSignatures({ account, adapters }, job) {
   const { signatures } = await account.jobs.getJob(job.id);
-  return Promise.all(signatures.map(async ({ signerName, localPath }) => [signerName, await adapters.files.getFileUri(localPath)]));
+  return Promise.all(
+    signatures.map(async ({ signerName, localPath }) => [signerName, await adapters.files.getFileUri(localPath)]),
+  );
 }
 
 test.each([
