@@ -1,0 +1,80 @@
+package httpapi
+
+import (
+	"context"
+	"io"
+
+	"fielddispatch/internal/api"
+	"fielddispatch/internal/domain"
+	"fielddispatch/internal/jobcsv"
+)
+
+const maxPreviewRowCount = 100
+
+func (s *Server) ImportJobs(ctx context.Context, request api.ImportJobsRequestObject) (api.ImportJobsResponseObject, error) {
+	file, err := s.readJobFile(ctx, request)
+	if err != nil {
+		return nil, err
+	}
+	actor := getActor(ctx)
+	isImported := !domain.GetOrDefault(request.Params.IsPreview, false) && file.ErrorCount == 0 && file.AmbiguousDate == nil
+
+	var isDuplicate []bool
+	if isImported {
+		isDuplicate, err = s.store.ImportJobs(ctx, actor, file.Jobs)
+	} else {
+		isDuplicate, err = s.store.FindDuplicateJobs(ctx, actor.OrgID, file.Jobs)
+	}
+	if err != nil {
+		return nil, err
+	}
+	return api.ImportJobs200JSONResponse(describeImport(file, isDuplicate, isImported)), nil
+}
+
+func (s *Server) readJobFile(ctx context.Context, request api.ImportJobsRequestObject) (jobcsv.File, error) {
+	content, err := io.ReadAll(request.Body)
+	if err != nil {
+		return jobcsv.File{}, err
+	}
+	orgID := getActor(ctx).OrgID
+	country, err := s.store.GetCountry(ctx, orgID)
+	if err != nil {
+		return jobcsv.File{}, err
+	}
+	location, err := s.store.GetTimeZone(ctx, orgID)
+	if err != nil {
+		return jobcsv.File{}, err
+	}
+	members, err := s.store.ListTeamMembers(ctx, orgID)
+	if err != nil {
+		return jobcsv.File{}, err
+	}
+	dateOrder := jobcsv.DateOrder(domain.GetOrDefault(request.Params.DateOrder, ""))
+	options := jobcsv.Options{Location: location, Country: country, DateOrder: dateOrder}
+	for _, member := range members {
+		options.Workers = append(options.Workers, member.Worker)
+	}
+	return jobcsv.Read(content, options)
+}
+
+func describeImport(file jobcsv.File, isDuplicate []bool, isImported bool) api.JobImport {
+	result := api.JobImport{
+		IsImported: isImported, AmbiguousDate: file.AmbiguousDate, Columns: file.Columns,
+		Errors: file.Errors, ErrorCount: file.ErrorCount, Rows: []api.JobImportRow{},
+	}
+	for index, job := range file.Jobs {
+		if isDuplicate[index] {
+			result.DuplicateCount++
+		} else {
+			result.NewCount++
+		}
+		if index < maxPreviewRowCount {
+			row := api.JobImportRow{Row: job.RowNumber, Job: job.Details, IsDuplicate: isDuplicate[index]}
+			if job.Assignee != nil {
+				row.AssigneeName = &job.Assignee.DisplayName
+			}
+			result.Rows = append(result.Rows, row)
+		}
+	}
+	return result
+}

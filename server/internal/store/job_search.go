@@ -1,0 +1,96 @@
+package store
+
+import (
+	"context"
+	"regexp"
+	"strings"
+
+	"github.com/google/uuid"
+)
+
+const (
+	// The scan of the latest jobs covers scanRowsPerResult rows for each requested result, and at least minScanRows.
+	minScanRows       = 5000
+	scanRowsPerResult = 100
+	maxSearchWords    = 12
+	minPhoneDigits    = 7
+	// phoneSuffixDigits is the longer ending that build_job_search_terms stores. It excludes any country code.
+	phoneSuffixDigits = 9
+)
+
+var phoneNumberPattern = regexp.MustCompile(`^[\d\s().+/-]+$`)
+
+// buildTextQuery returns a tsquery in which each of words is a prefix. The words come from split_search_words,
+// which leaves no character that has a meaning in a tsquery.
+func buildTextQuery(searchText string, words []string) string {
+	words = words[:min(len(words), maxSearchWords)]
+	digits := strings.Join(words, "")
+	if phoneNumberPattern.MatchString(searchText) && len(digits) >= minPhoneDigits {
+		suffix := digits[max(len(digits)-phoneSuffixDigits, 0):]
+		return "'" + strings.Join(words, "' & '") + "' | '" + digits + "':* | '" + suffix + "'"
+	}
+	return "'" + strings.Join(words, "':* & '") + "':*"
+}
+
+// searchJobIDs returns the ids of the latest limit jobs that match query.
+//
+// The GIN index returns all matches unordered, which is slow for a common word; a scan in order is slow for a rare one,
+// and the planner cannot tell them apart for a prefix. So a bounded scan runs first, and the index only if it fails.
+func searchJobIDs(ctx context.Context, db querier, query *jobQuery, limit int) ([]uuid.UUID, error) {
+	words, err := queryOne(ctx, db, getValueTarget[[]string], `SELECT split_search_words($1)`, query.searchText)
+	if err != nil || len(words) == 0 {
+		return nil, err
+	}
+	query.args["text_query"] = buildTextQuery(query.searchText, words)
+	query.args["scan_limit"] = max(minScanRows, limit*scanRowsPerResult)
+
+	jobIDs, isScanExhausted, err := scanLatestJobs(ctx, db, query)
+	if err != nil || len(jobIDs) == limit || !isScanExhausted {
+		return jobIDs, err
+	}
+	return searchTermIndex(ctx, db, query)
+}
+
+// scanLatestJobs reports isExhausted if it reached its limit, so that older matches may exist.
+func scanLatestJobs(ctx context.Context, db querier, query *jobQuery) (jobIDs []uuid.UUID, isExhausted bool, err error) {
+	source := `terms FROM job_search`
+	if len(query.jobConditions) > 0 {
+		source = `(SELECT terms FROM job_search WHERE job_search.id = jobs.id) AS terms FROM jobs`
+	}
+	type scannedJob struct {
+		id              uuid.UUID
+		isMatch, isLast bool
+	}
+	rows, err := queryAll(ctx, db, func(job *scannedJob) []any { return []any{&job.id, &job.isMatch, &job.isLast} }, `
+		SELECT id, is_match, is_last FROM (
+			SELECT id, scheduled_start, terms @@ @text_query::text::tsquery AS is_match,
+				row_number() OVER (`+latestFirst+`) = @scan_limit AS is_last
+			FROM (
+				SELECT id, scheduled_start, `+source+`
+				WHERE `+joinConditions(query.rangeConditions, query.jobConditions)+` `+latestFirst+` LIMIT @scan_limit
+			) AS latest
+		) AS scanned
+		WHERE is_match OR is_last `+latestFirst+` LIMIT @limit`, customPlan, query.args)
+	for _, row := range rows {
+		if row.isMatch {
+			jobIDs = append(jobIDs, row.id)
+		}
+		isExhausted = row.isLast
+	}
+	return jobIDs, isExhausted, err
+}
+
+func searchTermIndex(ctx context.Context, db querier, query *jobQuery) ([]uuid.UUID, error) {
+	jobCondition := `true`
+	if len(query.jobConditions) > 0 {
+		jobCondition = `(SELECT ` + joinConditions(query.jobConditions) + ` FROM jobs WHERE jobs.id = matches.id)`
+	}
+	// OFFSET 0 keeps the outer LIMIT and the job condition out of the subquery's plan.
+	return queryAll(ctx, db, getValueTarget[uuid.UUID], `
+		WITH indexed AS MATERIALIZED (
+			SELECT id, scheduled_start FROM job_search
+			WHERE terms @@ @text_query::text::tsquery AND `+joinConditions(query.rangeConditions)+`
+		)
+		SELECT id FROM (SELECT * FROM indexed `+latestFirst+` OFFSET 0) AS matches
+		WHERE `+jobCondition+` `+latestFirst+` LIMIT @limit`, customPlan, query.args)
+}
