@@ -1,21 +1,19 @@
 import { ArrowRightLeft, Ban, Check, Clock, PencilLine, Send } from 'lucide-react';
 
+import { getStateLabel } from '@/domain/documents/labels';
 import { Pill } from '@console/components/ui';
+import { STATUS_APPEARANCES } from '@console/styles/statusAppearance';
 
-const APPEARANCES = {
-  draft: { label: 'Draft', tone: 'neutral', icon: PencilLine },
-  issued: { label: 'Issued', tone: 'info', icon: Send },
-  converted: { label: 'Invoiced', tone: 'neutral', icon: ArrowRightLeft },
-  unpaid: { label: 'Unpaid', tone: 'warning', icon: Clock },
-  paid: { label: 'Paid', tone: 'success', icon: Check },
-  void: { label: 'Void', tone: 'danger', icon: Ban },
-};
+const ICONS = { draft: PencilLine, issued: Send, converted: ArrowRightLeft, unpaid: Clock, paid: Check, void: Ban };
+
+// The phone calls an unpaid invoice "Issued", since only the office tracks payment.
+const UNPAID_LABEL = { label: 'Unpaid', tone: 'paused' };
 
 /** Shows an issued invoice's payment state, and any other document's state. */
 export function DocumentStatePill({ document }) {
-  const { label, tone, icon } = APPEARANCES[document.paymentState ?? document.state];
+  const { label, tone } = document.paymentState === 'unpaid' ? UNPAID_LABEL : getStateLabel(document);
   return (
-    <Pill tone={tone} icon={icon}>
+    <Pill icon={ICONS[document.paymentState ?? document.state]} colorClassName={STATUS_APPEARANCES[tone].fillClassName}>
       {label}
     </Pill>
   );

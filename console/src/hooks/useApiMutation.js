@@ -1,0 +1,13 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+/** A mutation that stays pending until the queries under `invalidatedKey` are reloaded, then calls `onSuccess`. */
+export function useApiMutation({ invalidatedKey, onSuccess, ...options }) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...options,
+    onSuccess: async (response, variables) => {
+      await queryClient.invalidateQueries({ queryKey: invalidatedKey });
+      onSuccess?.(response?.data, variables);
+    },
+  });
+}
