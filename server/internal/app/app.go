@@ -17,6 +17,7 @@ import (
 	"fielddispatch/internal/httpapi"
 	"fielddispatch/internal/mail"
 	"fielddispatch/internal/store"
+	"fielddispatch/internal/tasks"
 )
 
 // sessionCheckInterval bounds how long a socket outlives its session if the revocation event was lost.
@@ -69,11 +70,17 @@ func Start(ctx context.Context, options Options) (*App, error) {
 		database.Close()
 		return nil, err
 	}
+	taskRunner, err := tasks.NewRunner(tasks.Options{Store: database, Mail: options.Services.Mail, Logger: options.Logger})
+	if err != nil {
+		database.Close()
+		return nil, err
+	}
 
 	// Background work outlives ctx, because requests still need it during a graceful shutdown.
 	ctx, app.stopBackground = context.WithCancel(context.WithoutCancel(ctx))
 	app.background.Go(func() { app.Listener.Run(ctx) })
 	app.background.Go(func() { app.disconnectEndedSessions(ctx) })
+	app.background.Go(func() { taskRunner.Run(ctx) })
 	return app, nil
 }
 

@@ -1,7 +1,8 @@
 // Package store holds all SQL. Every query names the organization, or a record that was found through it.
 //
 // A public method owns its transaction. Writers take locks in one order, so they cannot deadlock:
-// a worker's push lock, jobs by id, the organization's job number counter, sync counters by worker id.
+// a worker's push lock, jobs by id, the organization's document lock, its job number counter,
+// its outstanding totals, sync counters by worker id.
 package store
 
 import (
@@ -14,6 +15,8 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/riverqueue/river"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
 	"fielddispatch/internal/config"
 	"fielddispatch/internal/domain"
@@ -36,6 +39,7 @@ type Options struct {
 type Store struct {
 	pool         *pgxpool.Pool
 	publisher    *events.Publisher
+	taskQueue    *river.Client[pgx.Tx]
 	phoneStates  phoneStateBuffer
 	logger       *slog.Logger
 	clock        func() time.Time
@@ -61,12 +65,19 @@ func Open(ctx context.Context, options Options) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
 	}
+	// This client only inserts tasks; package tasks works them.
+	taskQueue, err := river.NewClient(riverpgxv5.New(pool), &river.Config{Logger: options.Logger})
+	if err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("create task queue client: %w", err)
+	}
 	if options.Now == nil {
 		options.Now = time.Now
 	}
 	return &Store{
 		pool:         pool,
 		publisher:    events.NewPublisher(pool, options.Logger),
+		taskQueue:    taskQueue,
 		logger:       options.Logger,
 		clock:        options.Now,
 		canSendEmail: options.CanSendEmail,

@@ -1,0 +1,47 @@
+package domain
+
+import (
+	"cmp"
+
+	"github.com/google/uuid"
+
+	"fielddispatch/internal/api"
+)
+
+// getSourceQuoteID returns the quote that document comes from after payload. An invoice keeps its link by default.
+func getSourceQuoteID(document *DocumentRecord, payload api.DocumentPayload) *uuid.UUID {
+	if *payload.Kind != api.DocumentKindInvoice {
+		return nil
+	}
+	return cmp.Or(payload.SourceQuoteID, document.SourceQuoteID)
+}
+
+// checkSourceQuote returns an error unless invoice may be the one invoice of quoteID.
+func (b *DocumentBatch) checkSourceQuote(invoice *DocumentRecord, quoteID *uuid.UUID) error {
+	if quoteID == nil || *quoteID == GetOrDefault(invoice.SourceQuoteID, uuid.Max) {
+		return nil
+	}
+	quote := b.Documents[*quoteID]
+	if quote == nil || quote.JobID != invoice.JobID || quote.Kind != api.DocumentKindQuote || !quote.IsIssued() {
+		return NewFieldError("sourceQuoteId", "must be an issued quote of the same job")
+	}
+	if quote.State == api.DocumentStateConverted {
+		return Errorf(CodeDocumentLocked, "the quote is already converted")
+	}
+	return nil
+}
+
+// setSourceQuote keeps a quote `converted` exactly while an invoice links to it.
+func (b *DocumentBatch) setSourceQuote(job *JobState, invoice *DocumentRecord, quoteID *uuid.UUID) {
+	b.setQuoteState(job, invoice.SourceQuoteID, api.DocumentStateIssued)
+	b.setQuoteState(job, quoteID, api.DocumentStateConverted)
+	invoice.SourceQuoteID = quoteID
+}
+
+func (b *DocumentBatch) setQuoteState(job *JobState, quoteID *uuid.UUID, state api.DocumentState) {
+	if quoteID != nil {
+		quote := b.Documents[*quoteID]
+		quote.State = state
+		b.markChanged(job, quote)
+	}
+}
