@@ -1,11 +1,11 @@
+import { isCalendarDate } from '@/domain/fields';
 import { isActiveStatus, JOB_STATUSES } from '@/domain/jobStatus';
-import { isValidDay } from '@console/utils/zonedTime';
 
 export const JOB_FILTER_NAMES = ['q', 'status', 'worker', 'from', 'to'];
 export const ACTIVE_STATUS_FILTER = 'active';
 export const UNASSIGNED_FILTER = 'unassigned';
 
-const toDayParam = (day) => (isValidDay(day) ? day : undefined);
+const toDayParam = (day) => (isCalendarDate(day) ? day : undefined);
 
 /** Converts the filters in the URL to the parameters of `listJobs` and `exportJobs`. */
 export function createJobListParams({ q, status, worker, from, to }) {
