@@ -64,7 +64,7 @@ function drainSet(set) {
 
 async function reloadAll(queryClient) {
   // Invalidation alone would reuse a query's first request, which may have been answered before the event.
-  await queryClient.cancelQueries({ type: 'active' });
+  await queryClient.cancelQueries({ type: 'active', predicate: (query) => !query.isStatic() });
   await queryClient.invalidateQueries();
 }
 
@@ -72,7 +72,11 @@ function invalidateKeys(queryClient, keys) {
   return Promise.all(keys.map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }
 
-function storeLocation(queryClient, location) {
+async function storeLocation(queryClient, location) {
+  // A response that is in flight may predate the ping, so it is stored first.
+  const filters = { queryKey: queryKeys.locations };
+  if (queryClient.isFetching(filters) > 0) await queryClient.refetchQueries(filters, { cancelRefetch: false });
+
   queryClient.setQueryData(queryKeys.locations, (locations) => {
     const cachedLocation = locations?.[location.workerId];
     const isLate = cachedLocation && Date.parse(location.recordedAt) < Date.parse(cachedLocation.recordedAt);
