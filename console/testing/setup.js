@@ -2,6 +2,11 @@ import { TextDecoder, TextEncoder } from 'node:util';
 
 // React Router needs these, and jsdom does not provide them.
 Object.assign(globalThis, { TextDecoder, TextEncoder });
+globalThis.Request = class {
+  constructor(url, { signal, method = 'GET' }) {
+    Object.assign(this, { url: String(url), signal, method });
+  }
+};
 
 // jsdom implements neither the top layer nor layout.
 Object.assign(HTMLDialogElement.prototype, {
@@ -13,6 +18,7 @@ Object.assign(HTMLDialogElement.prototype, {
   },
 });
 Object.assign(HTMLElement.prototype, { showPopover() {}, scrollIntoView() {} });
+window.scrollTo = () => {};
 
 globalThis.ResizeObserver = class {
   observe() {}

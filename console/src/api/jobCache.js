@@ -20,12 +20,3 @@ export function storeJob(queryClient, job) {
   queryClient.setQueryData(queryKeys.job(job.id), (cachedJob) => (isOlder(job, cachedJob) ? undefined : job));
   storeJobSummary(queryClient, summarizeJob(job));
 }
-
-/** Returns the ids of the worker's cached jobs whose latest change the phone has not confirmed. */
-export function findUnconfirmedJobIds(queryClient, workerId) {
-  const getCachedData = (queryKey) => queryClient.getQueriesData({ queryKey }).flatMap(([, data]) => data ?? []);
-  const boardJobs = getCachedData(queryKeys.boards).flatMap((board) => Object.values(board.jobsById));
-  return [...boardJobs, ...getCachedData(queryKeys.jobs)]
-    .filter((job) => job.assigneeId === workerId && !job.isOnPhone)
-    .map((job) => job.id);
-}

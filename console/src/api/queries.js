@@ -24,6 +24,8 @@ export const organizationQuery = {
 export const workersQuery = {
   queryKey: queryKeys.workers,
   queryFn: async () => (await fetchJson('/dispatch/workers')).workers,
+  // A sync that changes nothing but `lastSyncAt` sends no event.
+  refetchInterval: 60_000,
 };
 
 export const fieldDefinitionsQuery = {

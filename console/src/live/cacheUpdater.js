@@ -1,5 +1,5 @@
 import { fetchJson } from '@console/api/client';
-import { findUnconfirmedJobIds, storeJob } from '@console/api/jobCache';
+import { storeJob } from '@console/api/jobCache';
 import { createJobQuery } from '@console/api/queries';
 import { queryKeys } from '@console/api/queryKeys';
 
@@ -44,10 +44,7 @@ export function createCacheUpdater(queryClient) {
       invalidateKeys(queryClient, [queryKeys.workerPings(location.workerId)]);
     },
     job: ({ jobId }) => jobIds.add(jobId),
-    worker: ({ workerId }) => {
-      workerIds.add(workerId);
-      findUnconfirmedJobIds(queryClient, workerId).forEach((jobId) => jobIds.add(jobId));
-    },
+    worker: ({ workerId }) => workerIds.add(workerId),
   };
 
   return function applyEvent(event) {
@@ -116,7 +113,7 @@ async function refreshWorkers(queryClient, workerIds) {
       refreshRecord: (workerId) => refreshWorker(queryClient, workerId),
       listKeys: [queryKeys.workers, queryKeys.locations],
     }),
-    invalidateKeys(queryClient, [queryKeys.jobLists, ...workerIds.map(queryKeys.rejectedChanges)]),
+    invalidateKeys(queryClient, workerIds.map(queryKeys.rejectedChanges)),
   ]);
 }
 

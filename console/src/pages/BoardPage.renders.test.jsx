@@ -86,7 +86,11 @@ describe('with 100 workers and 800 jobs', () => {
     changeJob(job, { status: 'cancelled' });
     await screen.findByText('Cancelled', {}, WAIT_OPTIONS);
 
-    expect(getRenders()).toEqual({ rowWorkerIds: [job.assigneeId], blockWorkerIds: [job.assigneeId], markerLats: [job.lat] });
+    expect(getRenders()).toEqual({
+      rowWorkerIds: [job.assigneeId],
+      blockWorkerIds: [job.assigneeId],
+      markerLats: [job.lat],
+    });
   });
 
   test('a reassignment renders only the two rows and the pin', async () => {

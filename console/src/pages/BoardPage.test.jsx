@@ -48,11 +48,16 @@ test('the keyboard moves a job to another worker and time, and keeps the focus o
 });
 
 test('a keyboard move announces its target and any overlap', async () => {
-  const { user } = await renderBoard([createMarcoJob(), createJobSummary({ customerName: 'Nora', assigneeId: aisha.id })]);
+  const { user } = await renderBoard([
+    createMarcoJob(),
+    createJobSummary({ customerName: 'Nora', assigneeId: aisha.id }),
+  ]);
 
   await user.keyboard(' {ArrowDown}');
 
-  expect(screen.getByRole('status', { name: 'Move' }).textContent).toMatch(/^Aisha Khan, Sat, Mar 13, .*overlaps Nora$/);
+  expect(screen.getByRole('status', { name: 'Move' }).textContent).toMatch(
+    /^Aisha Khan, Sat, Mar 13, .*overlaps Nora$/,
+  );
 });
 
 test('Escape cancels a keyboard move', async () => {

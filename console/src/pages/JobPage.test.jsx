@@ -19,7 +19,12 @@ const FIELD_DEFINITIONS = [
 const getCard = (name) => within(screen.getByRole('region', { name }));
 
 async function renderJob(overrides) {
-  const job = createDispatchJob({ customerName: 'Harbor Dental', assigneeId: marco.id, assigneeName: 'Marco Ortiz', ...overrides });
+  const job = createDispatchJob({
+    customerName: 'Harbor Dental',
+    assigneeId: marco.id,
+    assigneeName: 'Marco Ortiz',
+    ...overrides,
+  });
   const requests = stubApi({
     ...createBoardHandlers({ workers: [marco], jobs: [job] }),
     'GET /dispatch/field-definitions': { fieldDefinitions: FIELD_DEFINITIONS },
@@ -42,7 +47,13 @@ test.each([
 });
 
 test('shows a change that was not applied, with its content and the reason', async () => {
-  const change = { id: 'c', workerName: 'Marco Ortiz', entity: 'fieldValue', reason: 'job_closed', createdAt: RECORDED_AT };
+  const change = {
+    id: 'c',
+    workerName: 'Marco Ortiz',
+    entity: 'fieldValue',
+    reason: 'job_closed',
+    createdAt: RECORDED_AT,
+  };
   await renderJob({ rejectedChanges: [{ ...change, payload: { fieldKey: 'fault', value: 'Leak' } }] });
 
   expect(getCard('Changes that were not applied').getByRole('listitem').textContent).toMatch(
@@ -63,7 +74,12 @@ test('says that a photo has not been uploaded yet', async () => {
 });
 
 test('shows the newest signature first', async () => {
-  const signatures = ['Ann Old', 'Sam Lee'].map((name) => ({ id: name, signerName: name, signedAt: RECORDED_AT, remotePath: `/${name}` }));
+  const signatures = ['Ann Old', 'Sam Lee'].map((name) => ({
+    id: name,
+    signerName: name,
+    signedAt: RECORDED_AT,
+    remotePath: `/${name}`,
+  }));
   await renderJob({ signatures });
 
   expect(getCard('Signature').getAllByRole('img')[0].alt).toBe('Signature of Sam Lee');

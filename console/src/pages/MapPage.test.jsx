@@ -10,7 +10,10 @@ import { stubApi } from '../../testing/stubApi';
 
 jest.mock('@console/components/map/BaseLayers', () => ({ BaseLayers: () => null }));
 // jsdom has no SVG geometry, which Leaflet needs to draw a line.
-jest.mock('leaflet', () => ({ ...jest.requireActual('leaflet'), polyline: () => jest.requireActual('leaflet').layerGroup() }));
+jest.mock('leaflet', () => ({
+  ...jest.requireActual('leaflet'),
+  polyline: () => jest.requireActual('leaflet').layerGroup(),
+}));
 
 const marco = createTeamMember({ displayName: 'Marco Ortiz', sharingLocation: true });
 
@@ -37,7 +40,10 @@ test('a position older than five minutes is marked as stale', async () => {
 
 test('a worker off shift has no marker', async () => {
   const dan = createTeamMember({ displayName: 'Dan Walsh' });
-  const { map } = renderMap({ workers: [marco, dan], locations: [marco, dan].map((worker) => createLocationOfAge(worker, 1)) });
+  const { map } = renderMap({
+    workers: [marco, dan],
+    locations: [marco, dan].map((worker) => createLocationOfAge(worker, 1)),
+  });
 
   await map.findByRole('button', { name: /Marco Ortiz/ });
 
@@ -60,7 +66,9 @@ test('a pin lists every job at its coordinates', async () => {
 test('the slider steps through a worker’s day', async () => {
   const locations = ['14:00', '15:30'].map((time) => createLocation({ recordedAt: `2027-03-13T${time}:00Z` }));
   const handlers = {
-    [`GET /dispatch/workers/${marco.id}/pings`]: ({ params }) => ({ locations: params.date === '2027-03-13' ? locations : [] }),
+    [`GET /dispatch/workers/${marco.id}/pings`]: ({ params }) => ({
+      locations: params.date === '2027-03-13' ? locations : [],
+    }),
   };
   const { user } = renderMap({}, { url: '/map?date=2027-03-13', handlers });
 

@@ -14,8 +14,15 @@ test.each([
   [{ kind: 'status_changed', statusTo: 'assigned' }, 'Aisha returned Linden Court to Assigned'],
   [{ kind: 'photo_added', count: 2 }, 'Aisha added 2 photos to Linden Court'],
   [{ kind: 'signature_added', signerName: 'R. Gomez' }, 'R. Gomez signed for Linden Court'],
-  [{ kind: 'document_issued', documentNumber: 'I-1', total: 900, currency: 'USD' }, 'Aisha issued I-1 for 9 USD to Linden Court'],
+  [
+    { kind: 'document_issued', documentNumber: 'I-1', total: 900, currency: 'USD' },
+    'Aisha issued I-1 for 9 USD to Linden Court',
+  ],
   [{ kind: 'change_rejected' }, 'Aisha made a change to Linden Court that was not applied'],
 ])('describes %j', (activity, expected) => {
-  expect(describeActivity({ actorName: 'Aisha', ...activity }, formatMoney).join(' Linden Court ').trim()).toBe(expected);
+  expect(
+    describeActivity({ actorName: 'Aisha', ...activity }, formatMoney)
+      .join(' Linden Court ')
+      .trim(),
+  ).toBe(expected);
 });

@@ -30,7 +30,7 @@ export function findOverlappingJobs(job, jobs) {
 export const isInProgress = (job) => isActiveStatus(job.status) && job.status !== 'assigned';
 
 /** Returns the job that a worker is busy with, or undefined. A paused job counts only if no other is in progress. */
-export const findCurrentJob = (jobs) =>
+export const findStartedJob = (jobs) =>
   jobs.find((job) => isInProgress(job) && job.status !== 'paused') ?? jobs.find(isInProgress);
 
 /** Returns `jobsById` as it will be once the server has applied `updates`, each `{jobId, changes}`. */

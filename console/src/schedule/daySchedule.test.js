@@ -1,6 +1,6 @@
 import { getDayBounds } from '@console/utils/zonedTime';
 
-import { applyPendingUpdates, buildDaySchedule, findCurrentJob } from './daySchedule';
+import { applyPendingUpdates, buildDaySchedule, findStartedJob } from './daySchedule';
 import { createJobSummary, createTeamMember } from '../../testing/factories';
 
 const dayBounds = getDayBounds('2027-03-13', 'UTC');
@@ -47,5 +47,5 @@ test('a pending reassignment returns the job to Assigned', () => {
 test('a job in progress is more current than a paused one', () => {
   const jobs = ['completed', 'paused', 'assigned', 'en_route'].map((status) => createJobSummary({ status }));
 
-  expect(findCurrentJob(jobs).status).toBe('en_route');
+  expect(findStartedJob(jobs).status).toBe('en_route');
 });

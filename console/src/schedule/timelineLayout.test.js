@@ -7,24 +7,38 @@ const dayBounds = getDayBounds('2027-03-13', 'UTC');
 const parseTime = (clockTime) => getInstant('2027-03-13', clockTime, 'UTC');
 const createJob = (clockTime, durationMin, status = 'assigned') =>
   createJobSummary({ scheduledStart: `2027-03-13T${clockTime}:00Z`, durationMin, status });
-const listPlacements = (jobs) => layOutJobs(jobs, dayBounds).blocks.map((block) => [block.laneIndex, block.isOverlapping]);
+const listPlacements = (jobs) =>
+  layOutJobs(jobs, dayBounds).blocks.map((block) => [block.laneIndex, block.isOverlapping]);
 
 test('back-to-back jobs share a lane', () => {
-  expect(listPlacements([createJob('09:00', 60), createJob('10:00', 60)])).toEqual([[0, false], [0, false]]);
+  expect(listPlacements([createJob('09:00', 60), createJob('10:00', 60)])).toEqual([
+    [0, false],
+    [0, false],
+  ]);
 });
 
 test('overlapping jobs are stacked and marked', () => {
   const jobs = [createJob('09:00', 120), createJob('10:00', 120), createJob('12:00', 60)];
 
-  expect(listPlacements(jobs)).toEqual([[0, true], [1, true], [0, false]]);
+  expect(listPlacements(jobs)).toEqual([
+    [0, true],
+    [1, true],
+    [0, false],
+  ]);
 });
 
 test('a cancelled job is stacked but is no conflict', () => {
-  expect(listPlacements([createJob('09:00', 60, 'cancelled'), createJob('09:30', 60)])).toEqual([[0, false], [1, false]]);
+  expect(listPlacements([createJob('09:00', 60, 'cancelled'), createJob('09:30', 60)])).toEqual([
+    [0, false],
+    [1, false],
+  ]);
 });
 
 test('very short jobs do not cover each other', () => {
-  expect(listPlacements([createJob('09:00', 1), createJob('09:05', 1)])).toEqual([[0, false], [1, false]]);
+  expect(listPlacements([createJob('09:00', 1), createJob('09:05', 1)])).toEqual([
+    [0, false],
+    [1, false],
+  ]);
 });
 
 test('a block is clipped to the day', () => {

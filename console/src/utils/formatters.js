@@ -45,14 +45,3 @@ export function createFormatters({ locale, timeZone }) {
     },
   };
 }
-
-/** Formats the time from `instant` to `now`, such as "14 min ago". */
-export function formatAge(instant, now) {
-  const minuteCount = Math.floor((now - new Date(instant).getTime()) / MINUTE_MS);
-  if (minuteCount < 1) return 'just now';
-  if (minuteCount < 60) return `${minuteCount} min ago`;
-  const hourCount = Math.floor(minuteCount / 60);
-  return hourCount < 48 ? `${hourCount} h ago` : `${Math.floor(hourCount / 24)} days ago`;
-}
-
-export const formatCount = (count, noun) => `${count.toLocaleString()} ${noun}${count === 1 ? '' : 's'}`;

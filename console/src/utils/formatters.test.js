@@ -15,7 +15,9 @@ test.each([
   [90, '9:00 – 10:30 AM'],
   [24 * 60, '9:00 AM – Jan 13, 9:00 AM'],
 ])('formats a window of %d minutes', (durationMin, expected) => {
-  expect(normalizeSpaces(formatters.formatTimeWindow({ scheduledStart: '2027-01-12T17:00:00Z', durationMin }))).toBe(expected);
+  expect(normalizeSpaces(formatters.formatTimeWindow({ scheduledStart: '2027-01-12T17:00:00Z', durationMin }))).toBe(
+    expected,
+  );
 });
 
 test('names the date of a recent time only on another day', () => {

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 
 import { Avatar } from '@console/components/ui';
-import { findCurrentJob } from '@console/schedule/daySchedule';
+import { findStartedJob } from '@console/schedule/daySchedule';
 import { layOutJobs } from '@console/schedule/timelineLayout';
 import { joinClasses } from '@console/utils/joinClasses';
 
@@ -36,7 +36,7 @@ export const WorkerRow = memo(function WorkerRow({ worker, jobs, dayBounds, inco
             {worker.displayName}
           </p>
           <p className="truncate text-xs text-muted">
-            <WorkerStatus worker={worker} jobStatus={findCurrentJob(jobs)?.status} />
+            <WorkerStatus worker={worker} jobStatus={findStartedJob(jobs)?.status} />
           </p>
         </div>
       </div>

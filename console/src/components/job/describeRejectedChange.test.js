@@ -12,10 +12,34 @@ const lineItem = { description: 'Labor', quantity: '2', unitPriceCents: 4500, ta
 test.each([
   ['fieldValue', 'update', { fieldKey: 'is_tested', value: 'true' }, 'Field value', [['Pressure tested', 'Yes']]],
   ['fieldValue', 'update', { fieldKey: 'unknown', value: null }, 'Field value', [['unknown', '(empty)']]],
-  ['job', 'update', { changes: { address: { oldValue: '1 A St', newValue: '2 B St' } } }, 'Job details', [['Address', '2 B St']]],
+  [
+    'job',
+    'update',
+    { changes: { address: { oldValue: '1 A St', newValue: '2 B St' } } },
+    'Job details',
+    [['Address', '2 B St']],
+  ],
   ['job', 'create', { customerName: 'Nora', town: null }, 'New job', [['Customer', 'Nora']]],
-  ['progressReport', 'create', { statusFrom: 'on_site', statusTo: 'completed', note: 'Done' }, 'Status change', [['Status', 'On site → Completed'], ['Note', 'Done']]],
-  ['document', 'update', { kind: 'invoice', currency: 'USD', lineItems: [lineItem] }, 'Invoice draft', [['Labor', '2 × $45.00, 10% tax'], ['Total', '$99.00']]],
+  [
+    'progressReport',
+    'create',
+    { statusFrom: 'on_site', statusTo: 'completed', note: 'Done' },
+    'Status change',
+    [
+      ['Status', 'On site → Completed'],
+      ['Note', 'Done'],
+    ],
+  ],
+  [
+    'document',
+    'update',
+    { kind: 'invoice', currency: 'USD', lineItems: [lineItem] },
+    'Invoice draft',
+    [
+      ['Labor', '2 × $45.00, 10% tax'],
+      ['Total', '$99.00'],
+    ],
+  ],
   ['photo', 'update', { caption: 'Old valve' }, 'Photo caption', [['Caption', 'Old valve']]],
   ['signature', 'create', { signerName: 'Sam Lee' }, 'Signature', [['Signed by', 'Sam Lee']]],
 ])('shows the content of a %s %s', (entity, op, payload, title, details) => {

@@ -11,14 +11,19 @@ const BEVERLY_HILLS = { town: 'Beverly Hills', lat: 34.09, lng: -118.41 };
 
 async function renderForm() {
   const handlers = {
-    ...createBoardHandlers({ workers: [marco], jobs: [createJobSummary({ customerName: 'Linden Court', assigneeId: marco.id })] }),
+    ...createBoardHandlers({
+      workers: [marco],
+      jobs: [createJobSummary({ customerName: 'Linden Court', assigneeId: marco.id })],
+    }),
     'GET /dispatch/field-definitions': { fieldDefinitions: [{ key: 'pressure', label: 'Pressure', type: 'number' }] },
     'GET /geo/postcode/90210': { ...BEVERLY_HILLS, towns: [BEVERLY_HILLS] },
     'POST /dispatch/jobs': ({ body }) => createDispatchJob(body),
   };
   const requests = stubApi(handlers);
   const onClose = jest.fn();
-  const { user } = renderPage(<NewJobDialog defaults={{ scheduledStart: Date.parse('2027-03-13T14:00:00Z') }} onClose={onClose} />);
+  const { user } = renderPage(
+    <NewJobDialog defaults={{ scheduledStart: Date.parse('2027-03-13T14:00:00Z') }} onClose={onClose} />,
+  );
   await screen.findByLabelText('Pressure');
   const submitForm = () => user.click(screen.getByRole('button', { name: 'Create job' }));
   return { user, handlers, onClose, submitForm, listCreatedJobs: () => listRequestBodies(requests, 'POST') };

@@ -3,7 +3,7 @@ import { useNavigate } from 'react-router';
 
 import { hasCoordinates } from '@/domain/geo';
 import { useToday } from '@console/hooks/useToday';
-import { findCurrentJob } from '@console/schedule/daySchedule';
+import { findStartedJob } from '@console/schedule/daySchedule';
 
 import { JobPins } from './JobPins';
 import { MapCanvas } from './MapCanvas';
@@ -37,7 +37,7 @@ export function ScheduleMap({ day, schedule, workerId, history = NO_HISTORY, chi
         <WorkerMarker
           key={row.worker.id}
           worker={row.worker}
-          jobStatus={findCurrentJob(row.jobs)?.status}
+          jobStatus={findStartedJob(row.jobs)?.status}
           onSelect={selectWorker}
         />
       ))}

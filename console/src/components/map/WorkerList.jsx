@@ -6,7 +6,7 @@ import { areRowPropsEqual } from '@console/components/board/areRowPropsEqual';
 import { WorkerStatus } from '@console/components/board/WorkerStatus';
 import { Avatar } from '@console/components/ui';
 import { useWorkerLocation } from '@console/hooks/useWorkerLocation';
-import { findCurrentJob } from '@console/schedule/daySchedule';
+import { findStartedJob } from '@console/schedule/daySchedule';
 
 import { BatteryLevel } from './BatteryLevel';
 
@@ -42,7 +42,7 @@ export function WorkerSummary({ worker, jobs }) {
       <span className="min-w-0 flex-1">
         <span className="block truncate font-semibold">{worker.displayName}</span>
         <span className="block truncate text-[13px] text-muted">
-          <WorkerStatus worker={worker} jobStatus={findCurrentJob(jobs)?.status} />
+          <WorkerStatus worker={worker} jobStatus={findStartedJob(jobs)?.status} />
         </span>
       </span>
       <span className="flex flex-col items-end text-[13px] text-muted">

@@ -6,7 +6,9 @@ import { createOutlines } from './outlines';
 test('no outline jumps across the world at the antimeridian', () => {
   const rings = createOutlines(world, unitedStates).areas.flatMap(({ coordinates }) => coordinates.flat());
 
-  const jumps = rings.filter((ring) => ring.some(([lng], index) => index > 0 && Math.abs(lng - ring[index - 1][0]) > 90));
+  const jumps = rings.filter((ring) =>
+    ring.some(([lng], index) => index > 0 && Math.abs(lng - ring[index - 1][0]) > 90),
+  );
 
   expect(rings.length).toBeGreaterThan(1000);
   expect(jumps).toHaveLength(0);
