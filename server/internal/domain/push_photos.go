@@ -1,0 +1,4 @@
+package domain
+
+// PhotoPush is the photo state of a Push.
+type PhotoPush struct{}
