@@ -4,6 +4,7 @@ import { JobGuard } from '@/components/job/JobGuard';
 import { JobForm } from '@/components/jobForm/JobForm';
 import { createFollowUpFormValues, toFormValues, toJobDetails } from '@/domain/jobForm';
 import { useFormDraft } from '@/hooks/useFormDraft';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useJobActions } from '@/hooks/useJobActions';
 import { showSuccessToast } from '@/utils/toast';
 
@@ -48,18 +49,19 @@ function FollowUpForm({ job, onClose }) {
 }
 
 /** Edits the active job `jobId`, or raises a new job from `followUpOfJobId`, whatever its status. */
-export function JobFormScreen({ navigation, route }) {
+export function JobFormScreen({ route }) {
+  const goBack = useGoBack();
   const { jobId, followUpOfJobId } = route.params;
   if (followUpOfJobId) {
     return (
       <JobGuard jobId={followUpOfJobId} title={FOLLOW_UP_TITLE} isStatusAllowed={() => true}>
-        {(job) => <FollowUpForm job={job} onClose={navigation.goBack} />}
+        {(job) => <FollowUpForm job={job} onClose={goBack} />}
       </JobGuard>
     );
   }
   return (
     <JobGuard jobId={jobId} title={EDIT_TITLE}>
-      {(job) => <EditJobForm job={job} onClose={navigation.goBack} />}
+      {(job) => <EditJobForm job={job} onClose={goBack} />}
     </JobGuard>
   );
 }
