@@ -70,7 +70,12 @@ func Start(ctx context.Context, options Options) (*App, error) {
 		database.Close()
 		return nil, err
 	}
-	taskRunner, err := tasks.NewRunner(tasks.Options{Store: database, Mail: options.Services.Mail, Logger: options.Logger})
+	taskRunner, err := tasks.NewRunner(tasks.Options{
+		Store:         database,
+		Mail:          options.Services.Mail,
+		Logger:        options.Logger,
+		PingRetention: time.Duration(options.Config.PingRetentionDays) * 24 * time.Hour,
+	})
 	if err != nil {
 		database.Close()
 		return nil, err

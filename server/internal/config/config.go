@@ -11,7 +11,10 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-const minJWTSecretBytes = 32
+const (
+	minJWTSecretBytes    = 32
+	maxPingRetentionDays = 3650
+)
 
 // Database holds the settings that every command needs.
 type Database struct {
@@ -30,6 +33,8 @@ type Server struct {
 	LogLevel       slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	ConsoleDir     string         `env:"CONSOLE_DIR"`
 	BasemapFile    string         `env:"BASEMAP_FILE"`
+
+	PingRetentionDays int `env:"PING_RETENTION_DAYS" envDefault:"90"`
 }
 
 // Services holds the settings of file storage and mail in production.
@@ -69,6 +74,9 @@ func (d Database) Validate() error {
 func (s Server) Validate() error {
 	if len(s.JWTSecret) < minJWTSecretBytes {
 		return fmt.Errorf("JWT_SECRET must be at least %d bytes", minJWTSecretBytes)
+	}
+	if s.PingRetentionDays < 1 || s.PingRetentionDays > maxPingRetentionDays {
+		return fmt.Errorf("PING_RETENTION_DAYS must be between 1 and %d", maxPingRetentionDays)
 	}
 	return s.Database.Validate()
 }

@@ -88,19 +88,15 @@ func (s *Store) ListLocations(ctx context.Context, orgID uuid.UUID) ([]api.Worke
 
 // ListWorkerPings returns a worker's pings of one calendar day in the organization's time zone, oldest first.
 func (s *Store) ListWorkerPings(ctx context.Context, orgID, workerID uuid.UUID, day time.Time) ([]api.WorkerLocation, error) {
-	timeZoneName, err := queryOne(ctx, s.pool, getValueTarget[string], `
-		SELECT time_zone FROM workers JOIN organizations ON organizations.id = org_id
-		WHERE workers.id = $1 AND org_id = $2`, workerID, orgID)
-	if err != nil {
-		return nil, mapNoRows(err, "account")
+	if _, err := s.GetTeamMember(ctx, orgID, workerID); err != nil {
+		return nil, err
 	}
-	timeZone, err := time.LoadLocation(timeZoneName)
+	timeZone, err := s.GetTimeZone(ctx, orgID)
 	if err != nil {
 		return nil, err
 	}
-	start := time.Date(day.Year(), day.Month(), day.Day(), 0, 0, 0, 0, timeZone)
+	start, end := domain.GetDayBounds(day, timeZone)
 	return queryAll(ctx, s.pool, getLocationTargets, `
 		SELECT `+locationColumns+` FROM location_pings
-		WHERE worker_id = $1 AND recorded_at >= $2 AND recorded_at < $3 ORDER BY recorded_at`,
-		workerID, start, start.AddDate(0, 0, 1))
+		WHERE worker_id = $1 AND recorded_at >= $2 AND recorded_at < $3 ORDER BY recorded_at`, workerID, start, end)
 }

@@ -30,6 +30,8 @@ type Options struct {
 	// Mail is nil if the server sends no email.
 	Mail   mail.Sender
 	Logger *slog.Logger
+	// PingRetention is the age at which location pings are deleted.
+	PingRetention time.Duration
 }
 
 // Runner works the queues. Any number of instances can run on one database.
@@ -49,6 +51,7 @@ func NewRunner(options Options) (*Runner, error) {
 		SoftStopTimeout:      softStopTimeout,
 	}
 	river.AddWorker(config.Workers, &documentEmailWorker{store: options.Store, sender: options.Mail, logger: options.Logger})
+	registerLocationCleanup(config, options)
 	if options.Mail != nil {
 		config.Queues[store.EmailQueue] = river.QueueConfig{MaxWorkers: emailConcurrency}
 	}

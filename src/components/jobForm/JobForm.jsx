@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { DateInput } from '@/components/pickers/DateInput';
@@ -21,15 +21,15 @@ const INPUT_ORDER = ['customerName', 'contactPhone', 'contactEmail', 'postcode',
  * The remaining props go to FormScreen.
  */
 export function JobForm({ draft, initialValues, saveLabel = 'Save job', onSave, ...screenProps }) {
-  const inputsRef = useRef({});
+  const [inputsByName] = useState(() => new Map());
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [saveError, setSaveError] = useState(null);
   const details = toJobDetails(draft.values);
   const errors = hasTriedToSave ? validateJobDetails(details) : {};
 
-  const focusInput = (name) => inputsRef.current[name]?.focus();
+  const focusInput = (name) => inputsByName.get(name)?.focus();
   const getInputRef = (name) => (input) => {
-    inputsRef.current[name] = input;
+    inputsByName.set(name, input);
   };
 
   const getFieldProps = (name) => ({

@@ -1,4 +1,5 @@
 import { calculateDistanceM, getBoundingRegion, hasCoordinates } from '../geo';
+import { selectJobs } from '../jobList';
 
 /** @typedef {{number: number | null, job: object}} Stop A job and its index in the schedule, from 1. */
 
@@ -9,11 +10,7 @@ const NEARBY_DISTANCE_M = 50_000;
  * @returns {Stop[]}
  */
 export function listStops(jobs, requestedJobId) {
-  const activeStops = jobs
-    .filter((job) => job.isActive)
-    .map((job) => ({ job, startTime: Date.parse(job.scheduledStart) }))
-    .sort((first, second) => first.startTime - second.startTime || (first.job.id < second.job.id ? -1 : 1))
-    .map(({ job }, index) => ({ number: index + 1, job }));
+  const activeStops = selectJobs(jobs, { filter: 'active', query: '' }).map((job, index) => ({ number: index + 1, job }));
   const closedJob = jobs.find((job) => job.id === requestedJobId && !job.isActive);
   return closedJob ? [{ number: null, job: closedJob }, ...activeStops] : activeStops;
 }

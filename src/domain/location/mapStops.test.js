@@ -2,6 +2,7 @@ import { getOverviewRegion, groupStopsIntoPins, listStops } from './mapStops';
 
 const createJob = (id, hour, overrides) => ({
   id,
+  status: 'assigned',
   isActive: true,
   scheduledStart: `2027-01-12T${hour}:00:00Z`,
   lat: 34,
@@ -11,7 +12,7 @@ const createJob = (id, hour, overrides) => ({
 
 const summarize = (stops) => stops.map(({ number, job }) => [number, job.id]);
 
-const JOBS = [createJob('late', 15), createJob('closed', 10, { isActive: false }), createJob('early', 11)];
+const JOBS = [createJob('late', 15), createJob('closed', 10, { status: 'completed', isActive: false }), createJob('early', 11)];
 
 test('active jobs are numbered in schedule order', () => {
   expect(summarize(listStops(JOBS))).toEqual([
