@@ -6,6 +6,11 @@ import (
 	"fielddispatch/internal/api"
 )
 
+func (s *Server) ListDocuments(ctx context.Context, request api.ListDocumentsRequestObject) (api.ListDocumentsResponseObject, error) {
+	page, err := s.store.ListDocuments(ctx, getActor(ctx).OrgID, request.Params)
+	return api.ListDocuments200JSONResponse(page), err
+}
+
 func (s *Server) GetDocument(ctx context.Context, request api.GetDocumentRequestObject) (api.GetDocumentResponseObject, error) {
 	document, err := s.store.GetDocument(ctx, getActor(ctx).OrgID, request.ID)
 	return api.GetDocument200JSONResponse(document), err
