@@ -58,11 +58,7 @@ func (w *documentEmailWorker) Work(ctx context.Context, task *river.Job[store.Do
 }
 
 func (w *documentEmailWorker) sendDocument(ctx context.Context, document api.Document, email domain.DocumentEmail) error {
-	organization, err := w.store.GetOrganization(ctx, email.OrgID)
-	if err != nil {
-		return err
-	}
-	timeZone, err := time.LoadLocation(organization.TimeZone)
+	timeZone, err := w.store.GetTimeZone(ctx, email.OrgID)
 	if err != nil {
 		return err
 	}
