@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { useAdapters } from '@/contexts/ServicesContext';
 import { KIND_LABELS } from '@/domain/documents/labels';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showErrorToast, showSuccessToast } from '@/utils/toast';
 
 import { useFormDraft } from './useFormDraft';
+import { useGoBack } from './useGoBack';
 import { useJobActions } from './useJobActions';
 
 /**
@@ -13,7 +12,7 @@ import { useJobActions } from './useJobActions';
  * content, and `lineForm`: the text in the line sheet, or null while that is closed.
  */
 export function useDocumentEditor({ jobId, documentId, initialContent, isNew }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const actions = useJobActions();
   const { haptics } = useAdapters();
   const draft = useFormDraft({
@@ -33,7 +32,7 @@ export function useDocumentEditor({ jobId, documentId, initialContent, isNew }) 
     }
     await draft.finish();
     showSuccessToast(successMessage);
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   }
 
   /** Rejects if the write fails. Otherwise the screen replaces the editor with the issued document. */

@@ -17,11 +17,11 @@ func getSourceQuoteID(document *DocumentRecord, payload api.DocumentPayload) *uu
 }
 
 // checkSourceQuote returns an error unless invoice may be the one invoice of quoteID.
-func (b *DocumentBatch) checkSourceQuote(invoice *DocumentRecord, quoteID *uuid.UUID) error {
+func (p *Push) checkSourceQuote(invoice *DocumentRecord, quoteID *uuid.UUID) error {
 	if quoteID == nil || *quoteID == GetOrDefault(invoice.SourceQuoteID, uuid.Max) {
 		return nil
 	}
-	quote := b.Documents[*quoteID]
+	quote := p.Documents.Records[*quoteID]
 	if quote == nil || quote.JobID != invoice.JobID || quote.Kind != api.DocumentKindQuote || !quote.IsIssued() {
 		return NewFieldError("sourceQuoteId", "must be an issued quote of the same job")
 	}
@@ -32,16 +32,16 @@ func (b *DocumentBatch) checkSourceQuote(invoice *DocumentRecord, quoteID *uuid.
 }
 
 // setSourceQuote keeps a quote `converted` exactly while an invoice links to it.
-func (b *DocumentBatch) setSourceQuote(job *JobState, invoice *DocumentRecord, quoteID *uuid.UUID) {
-	b.setQuoteState(job, invoice.SourceQuoteID, api.DocumentStateIssued)
-	b.setQuoteState(job, quoteID, api.DocumentStateConverted)
+func (p *Push) setSourceQuote(job *JobState, invoice *DocumentRecord, quoteID *uuid.UUID) {
+	p.setQuoteState(job, invoice.SourceQuoteID, api.DocumentStateIssued)
+	p.setQuoteState(job, quoteID, api.DocumentStateConverted)
 	invoice.SourceQuoteID = quoteID
 }
 
-func (b *DocumentBatch) setQuoteState(job *JobState, quoteID *uuid.UUID, state api.DocumentState) {
+func (p *Push) setQuoteState(job *JobState, quoteID *uuid.UUID, state api.DocumentState) {
 	if quoteID != nil {
-		quote := b.Documents[*quoteID]
+		quote := p.Documents.Records[*quoteID]
 		quote.State = state
-		b.markChanged(job, quote)
+		p.markDocumentChanged(job, quote)
 	}
 }

@@ -10,35 +10,34 @@ import (
 )
 
 // issueDocument cannot fail, because the customer has already seen the document. A conflict sets NeedsReview instead.
-func (b *DocumentBatch) issueDocument(job *JobState, entry DocumentEntry, stored *DocumentRecord) *DocumentRecord {
-	payload := entry.Payload
+func (p *Push) issueDocument(job *JobState, entry Entry, payload api.DocumentPayload, stored *DocumentRecord) *DocumentRecord {
 	if stored != nil && stored.IsIssued() && isSameIssue(stored, payload) {
 		if stored.RecipientEmail == nil {
-			b.requestEmail(job, stored, entry)
+			p.requestEmail(job, stored, entry.ID, payload)
 		}
 		return stored
 	}
 
-	document := b.getIssueTarget(entry, stored)
+	document := p.getIssueTarget(entry, stored)
 	quoteID := getSourceQuoteID(document, payload)
-	if b.checkSourceQuote(document, quoteID) != nil {
+	if p.checkSourceQuote(document, quoteID) != nil {
 		quoteID, document.NeedsReview = nil, true
 	}
-	b.setContent(job, document, payload)
-	b.setSourceQuote(job, document, quoteID)
+	p.setDocumentContent(job, document, payload)
+	p.setSourceQuote(job, document, quoteID)
 
-	document.State = api.DocumentStateIssued
-	document.IssuedAt = new(ClampTime(GetOrDefault(payload.IssuedAt, entry.CreatedAt), b.Now))
-	document.Issuer = cmp.Or(payload.Issuer, new(getIssuer(b.Organization)))
+	document.State, document.AuthorID = api.DocumentStateIssued, p.Actor.WorkerID
+	document.IssuedAt = new(ClampTime(GetOrDefault(payload.IssuedAt, entry.CreatedAt), p.Now))
+	document.Issuer = cmp.Or(payload.Issuer, new(getIssuer(p.Documents.Organization)))
 	document.Customer = cmp.Or(payload.Customer, new(getCustomer(job)))
-	document.Number = new(b.Numbers.Reserve(*payload.Number))
+	document.Number = new(p.Documents.Numbers.Reserve(*payload.Number))
 	if *document.Number != *payload.Number {
 		document.OriginalNumber = payload.Number
 	}
 	if document.Kind == api.DocumentKindInvoice {
 		document.PaymentState = new(api.PaymentStateUnpaid)
 	}
-	b.requestEmail(job, document, entry)
+	p.requestEmail(job, document, entry.ID, payload)
 	return document
 }
 
@@ -50,19 +49,19 @@ func isSameIssue(issued *DocumentRecord, payload api.DocumentPayload) bool {
 }
 
 // getIssueTarget returns the record that entry issues: its draft, or a new record.
-func (b *DocumentBatch) getIssueTarget(entry DocumentEntry, stored *DocumentRecord) *DocumentRecord {
+func (p *Push) getIssueTarget(entry Entry, stored *DocumentRecord) *DocumentRecord {
 	switch {
 	case stored == nil:
-		document := b.createRecord(entry.DocumentID, entry)
+		document := p.createDraft(entry.RecordID, entry)
 		document.NeedsReview = entry.Op == api.OutboxOperationUpdate
 		return document
 	case stored.IsIssued():
 		// The entry's id gives the copy the same id if the phone resends the entry after a restore from backup.
 		copyID := entry.ID
-		if b.Documents[copyID] != nil {
+		if p.Documents.Records[copyID] != nil {
 			copyID = uuid.New()
 		}
-		document := b.createRecord(copyID, entry)
+		document := p.createDraft(copyID, entry)
 		document.NeedsReview = true
 		return document
 	default:
@@ -71,16 +70,16 @@ func (b *DocumentBatch) getIssueTarget(entry DocumentEntry, stored *DocumentReco
 	}
 }
 
-// requestEmail queues the email that entry asks for. One that cannot be sent fails without refusing the document.
-func (b *DocumentBatch) requestEmail(job *JobState, document *DocumentRecord, entry DocumentEntry) {
-	recipient := strings.TrimSpace(GetOrDefault(entry.Payload.RecipientEmail, ""))
+// requestEmail queues the email that payload asks for. One that cannot be sent fails without refusing the document.
+func (p *Push) requestEmail(job *JobState, document *DocumentRecord, emailID uuid.UUID, payload api.DocumentPayload) {
+	recipient := strings.TrimSpace(GetOrDefault(payload.RecipientEmail, ""))
 	if recipient == "" {
 		return
 	}
-	if b.Organization.CanSendEmail && IsEmailAddress(recipient) {
-		b.Emails = append(b.Emails, document.queueEmail(entry.ID, job.OrgID, recipient))
+	if p.Documents.CanSendEmail && IsEmailAddress(recipient) {
+		p.Documents.Emails = append(p.Documents.Emails, document.queueEmail(emailID, job.OrgID, recipient))
 	} else {
 		document.RecipientEmail, document.EmailState = &recipient, new(api.EmailStateFailed)
 	}
-	b.markChanged(job, document)
+	p.markDocumentChanged(job, document)
 }

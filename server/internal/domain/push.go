@@ -47,6 +47,9 @@ var entryRules = map[entryKind]entryRule{
 	{api.OutboxEntityJob, api.OutboxOperationUpdate}:            (*Push).applyJobChanges,
 	{api.OutboxEntityFieldValue, api.OutboxOperationUpdate}:     (*Push).applyFieldValue,
 	{api.OutboxEntityProgressReport, api.OutboxOperationCreate}: (*Push).applyReport,
+	{api.OutboxEntityDocument, api.OutboxOperationCreate}:       (*Push).applyDocumentSave,
+	{api.OutboxEntityDocument, api.OutboxOperationUpdate}:       (*Push).applyDocumentSave,
+	{api.OutboxEntityDocument, api.OutboxOperationDelete}:       (*Push).applyDocumentDelete,
 }
 
 // Apply decides the entries that have no stored result, and returns the result of every entry.

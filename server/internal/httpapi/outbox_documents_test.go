@@ -117,7 +117,7 @@ func TestInvalidDocumentNamesTheProperty(t *testing.T) {
 		{"lineItems.0.unitPriceCents", withLine("unitPriceCents", -1)},
 		{"lineItems.0.unitPriceCents", withLine("unitPriceCents", 100_000_000)},
 		{"lineItems.0.taxRatePct", withLine("taxRatePct", "100.001")},
-		{"lineItems.0.description", withLine("description", "a\x00b")},
+		{"lineItems.0.description", withLine("description", " ")},
 		{"currency", invoice.with("currency", "dollars")},
 		{"kind", invoice.with("kind", "receipt")},
 	}

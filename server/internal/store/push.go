@@ -13,7 +13,7 @@ import (
 	"fielddispatch/internal/domain"
 )
 
-// maxPushAttempts covers a race with another worker's push for an id or a document number.
+// maxPushAttempts covers a race with another worker's push for an id.
 // The next attempt loads the winner's row and decides again.
 const maxPushAttempts = 5
 
@@ -26,6 +26,7 @@ func (s *Store) Push(ctx context.Context, actor domain.Actor, entries []domain.E
 			if err != nil {
 				return err
 			}
+			push.Documents.CanSendEmail = s.canSendEmail
 			if results, err = push.Apply(entries); err != nil {
 				return err
 			}
