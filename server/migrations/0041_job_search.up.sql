@@ -3,7 +3,7 @@ CREATE FUNCTION split_search_words(input text) RETURNS text[] LANGUAGE sql IMMUT
 RETURN array_remove(
     regexp_split_to_array(
         regexp_replace(lower(normalize(input, NFD)), '[\u0300-\u036f''\u2019]', '', 'g'),
-        '[\u0001-/:-@[-`{-\u00bf\u2000-\u206f]+'
+        '[\u0001-/:-@[-`{-\u00bf\u1680\u2000-\u206f\u3000]+'
     ),
     ''
 );
@@ -20,22 +20,25 @@ BEGIN
 END;
 $$;
 
--- Apart from jobs, so that the GIN index is written only when searchable text changes. id is the job's.
+-- Apart from jobs, so that the GIN index is not written when a job closes. id is the job's.
 CREATE TABLE job_search (
     id uuid PRIMARY KEY,
     org_id uuid NOT NULL,
+    assignee_id uuid,
     scheduled_start timestamptz NOT NULL,
     terms tsvector NOT NULL
 );
-INSERT INTO job_search SELECT id, org_id, scheduled_start, build_job_search_terms(jobs) FROM jobs;
+INSERT INTO job_search SELECT id, org_id, assignee_id, scheduled_start, build_job_search_terms(jobs) FROM jobs;
 CREATE INDEX job_search_schedule_idx ON job_search (org_id, scheduled_start, id);
 -- Every query scans the pending list, and one writer merges it, so it is kept short.
 CREATE INDEX job_search_terms_idx ON job_search USING gin (terms) WITH (gin_pending_list_limit = 256);
 
 CREATE FUNCTION store_job_search() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    INSERT INTO job_search VALUES (NEW.id, NEW.org_id, NEW.scheduled_start, build_job_search_terms(NEW))
-    ON CONFLICT (id) DO UPDATE SET scheduled_start = excluded.scheduled_start, terms = excluded.terms;
+    INSERT INTO job_search (id, org_id, assignee_id, scheduled_start, terms)
+    VALUES (NEW.id, NEW.org_id, NEW.assignee_id, NEW.scheduled_start, build_job_search_terms(NEW))
+    ON CONFLICT (id) DO UPDATE
+    SET assignee_id = excluded.assignee_id, scheduled_start = excluded.scheduled_start, terms = excluded.terms;
     RETURN NULL;
 END;
 $$;
@@ -43,8 +46,8 @@ $$;
 CREATE TRIGGER jobs_insert_search AFTER INSERT ON jobs FOR EACH ROW EXECUTE FUNCTION store_job_search();
 CREATE TRIGGER jobs_update_search AFTER UPDATE ON jobs FOR EACH ROW
     WHEN (
-        (OLD.customer_name, OLD.address, OLD.town, OLD.postcode, OLD.contact_phone, OLD.scheduled_start)
+        (OLD.customer_name, OLD.address, OLD.town, OLD.postcode, OLD.contact_phone, OLD.assignee_id, OLD.scheduled_start)
         IS DISTINCT FROM
-        (NEW.customer_name, NEW.address, NEW.town, NEW.postcode, NEW.contact_phone, NEW.scheduled_start)
+        (NEW.customer_name, NEW.address, NEW.town, NEW.postcode, NEW.contact_phone, NEW.assignee_id, NEW.scheduled_start)
     )
     EXECUTE FUNCTION store_job_search();

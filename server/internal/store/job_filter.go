@@ -31,9 +31,8 @@ type JobFilter struct {
 
 // jobQuery is a JobFilter and a page cursor as SQL. It contains only the conditions in use, so each can have an index.
 type jobQuery struct {
-	// rangeConditions use only the columns that jobs and job_search share.
-	rangeConditions []string
-	jobConditions   []string
+	// rangeConditions and assigneeConditions apply to both jobs and job_search; jobConditions only to jobs.
+	rangeConditions, assigneeConditions, jobConditions []string
 	// searchText is what remains for the full-text search.
 	searchText string
 	args       pgx.NamedArgs
@@ -58,10 +57,10 @@ func newJobQuery(filter JobFilter, cursor *domain.PageCursor) *jobQuery {
 		query.args["cursor_start"], query.args["cursor_id"] = cursor.Time, cursor.ID
 	}
 	if filter.AssigneeID != nil {
-		query.jobConditions = append(query.jobConditions, `assignee_id = @assignee_id`)
+		query.assigneeConditions = append(query.assigneeConditions, `assignee_id = @assignee_id`)
 	}
 	if filter.IsUnassigned {
-		query.jobConditions = append(query.jobConditions, `assignee_id IS NULL`)
+		query.assigneeConditions = append(query.assigneeConditions, `assignee_id IS NULL`)
 	}
 	query.addStatuses(filter.Statuses)
 	query.addSearchText(strings.TrimSpace(filter.SearchText))
@@ -97,6 +96,11 @@ func (q *jobQuery) addSearchText(text string) {
 	default:
 		q.searchText = text
 	}
+}
+
+// getCondition returns the whole condition on jobs, except the full-text search.
+func (q *jobQuery) getCondition() string {
+	return joinConditions(q.rangeConditions, q.assigneeConditions, q.jobConditions)
 }
 
 func joinConditions(conditions ...[]string) string {

@@ -57,7 +57,7 @@ func getJobCursor(job api.JobHeader) *domain.PageCursor {
 
 func queryJobs[T any](ctx context.Context, db querier, columns string, getTargets scanTargets[T], query *jobQuery, limit int) ([]T, error) {
 	query.args["limit"] = limit
-	condition := joinConditions(query.rangeConditions, query.jobConditions)
+	condition := query.getCondition()
 	if query.searchText != "" {
 		jobIDs, err := searchJobIDs(ctx, db, query, limit)
 		if err != nil {

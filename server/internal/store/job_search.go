@@ -2,8 +2,6 @@ package store
 
 import (
 	"context"
-	"regexp"
-	"strings"
 
 	"github.com/google/uuid"
 )
@@ -12,37 +10,25 @@ const (
 	// The scan of the latest jobs covers scanRowsPerResult rows for each requested result, and at least minScanRows.
 	minScanRows       = 5000
 	scanRowsPerResult = 100
-	maxSearchWords    = 12
-	minPhoneDigits    = 7
-	// phoneSuffixDigits is the longer ending that build_job_search_terms stores. It excludes any country code.
-	phoneSuffixDigits = 9
+	// assigneeScanCostFactor shortens the scan of one worker's jobs, since each is on a different page of the table.
+	assigneeScanCostFactor = 10
 )
-
-var phoneNumberPattern = regexp.MustCompile(`^[\d\s().+/-]+$`)
-
-// buildTextQuery returns a tsquery in which each of words is a prefix. The words come from split_search_words,
-// which leaves no character that has a meaning in a tsquery.
-func buildTextQuery(searchText string, words []string) string {
-	words = words[:min(len(words), maxSearchWords)]
-	digits := strings.Join(words, "")
-	if phoneNumberPattern.MatchString(searchText) && len(digits) >= minPhoneDigits {
-		suffix := digits[max(len(digits)-phoneSuffixDigits, 0):]
-		return "'" + strings.Join(words, "' & '") + "' | '" + digits + "':* | '" + suffix + "'"
-	}
-	return "'" + strings.Join(words, "':* & '") + "':*"
-}
 
 // searchJobIDs returns the ids of the latest limit jobs that match query.
 //
 // The GIN index returns all matches unordered, which is slow for a common word; a scan in order is slow for a rare one,
 // and the planner cannot tell them apart for a prefix. So a bounded scan runs first, and the index only if it fails.
 func searchJobIDs(ctx context.Context, db querier, query *jobQuery, limit int) ([]uuid.UUID, error) {
-	words, err := queryOne(ctx, db, getValueTarget[[]string], `SELECT split_search_words($1)`, query.searchText)
+	words, err := querySearchWords(ctx, db, query)
 	if err != nil || len(words) == 0 {
 		return nil, err
 	}
-	query.args["text_query"] = buildTextQuery(query.searchText, words)
-	query.args["scan_limit"] = max(minScanRows, limit*scanRowsPerResult)
+	scanLimit := max(minScanRows, limit*scanRowsPerResult)
+	if len(query.assigneeConditions) > 0 {
+		scanLimit /= assigneeScanCostFactor
+	}
+	query.args["scan_limit"] = scanLimit
+	query.args["text_query"], query.args["index_query"] = buildTextQueries(query.searchText, words)
 
 	jobIDs, isScanExhausted, err := scanLatestJobs(ctx, db, query)
 	if err != nil || len(jobIDs) == limit || !isScanExhausted {
@@ -54,7 +40,7 @@ func searchJobIDs(ctx context.Context, db querier, query *jobQuery, limit int) (
 // scanLatestJobs reports isExhausted if it reached its limit, so that older matches may exist.
 func scanLatestJobs(ctx context.Context, db querier, query *jobQuery) (jobIDs []uuid.UUID, isExhausted bool, err error) {
 	source := `terms FROM job_search`
-	if len(query.jobConditions) > 0 {
+	if len(query.assigneeConditions)+len(query.jobConditions) > 0 {
 		source = `(SELECT terms FROM job_search WHERE job_search.id = jobs.id) AS terms FROM jobs`
 	}
 	type scannedJob struct {
@@ -67,7 +53,7 @@ func scanLatestJobs(ctx context.Context, db querier, query *jobQuery) (jobIDs []
 				row_number() OVER (`+latestFirst+`) = @scan_limit AS is_last
 			FROM (
 				SELECT id, scheduled_start, `+source+`
-				WHERE `+joinConditions(query.rangeConditions, query.jobConditions)+` `+latestFirst+` LIMIT @scan_limit
+				WHERE `+query.getCondition()+` `+latestFirst+` LIMIT @scan_limit
 			) AS latest
 		) AS scanned
 		WHERE is_match OR is_last `+latestFirst+` LIMIT @limit`, customPlan, query.args)
@@ -85,11 +71,13 @@ func searchTermIndex(ctx context.Context, db querier, query *jobQuery) ([]uuid.U
 	if len(query.jobConditions) > 0 {
 		jobCondition = `(SELECT ` + joinConditions(query.jobConditions) + ` FROM jobs WHERE jobs.id = matches.id)`
 	}
-	// OFFSET 0 keeps the outer LIMIT and the job condition out of the subquery's plan.
+	// IS TRUE keeps text_query out of the index scan. OFFSET 0 makes the job condition run after the sort, so that
+	// it stops at the limit.
 	return queryAll(ctx, db, getValueTarget[uuid.UUID], `
 		WITH indexed AS MATERIALIZED (
 			SELECT id, scheduled_start FROM job_search
-			WHERE terms @@ @text_query::text::tsquery AND `+joinConditions(query.rangeConditions)+`
+			WHERE terms @@ @index_query::text::tsquery AND (terms @@ @text_query::text::tsquery) IS TRUE
+				AND `+joinConditions(query.rangeConditions, query.assigneeConditions)+`
 		)
 		SELECT id FROM (SELECT * FROM indexed `+latestFirst+` OFFSET 0) AS matches
 		WHERE `+jobCondition+` `+latestFirst+` LIMIT @limit`, customPlan, query.args)
