@@ -6,8 +6,7 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Sheet } from '@/components/ui/Sheet';
-import { useAdapters } from '@/contexts/ServicesContext';
-import { useJobActions } from '@/hooks/useJobActions';
+import { useChangeStatus } from '@/hooks/useChangeStatus';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showSuccessToast } from '@/utils/toast';
 
@@ -21,8 +20,7 @@ function getInvoiceParams(job) {
 
 export function ConfirmCompletionSheet({ job, onClose }) {
   const navigation = useNavigation();
-  const { haptics } = useAdapters();
-  const { changeStatus } = useJobActions();
+  const changeStatus = useChangeStatus();
   const [saveError, setSaveError] = useState(null);
   const invoiceParams = getInvoiceParams(job);
 
@@ -32,7 +30,6 @@ export function ConfirmCompletionSheet({ job, onClose }) {
     } catch (error) {
       return setSaveError(getSaveErrorMessage(error));
     }
-    haptics.playSuccess();
     onClose();
     onCompleted();
   }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { formatFieldInput, getFieldValue, listWorkerFields, parseFieldEdits } from '@/domain/fields';
 import { useDecimalSeparator } from '@/hooks/useDecimalSeparator';
 import { useFormDraft } from '@/hooks/useFormDraft';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useJobActions } from '@/hooks/useJobActions';
 import { useOrganizationData } from '@/hooks/useOrganizationData';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
@@ -38,7 +38,7 @@ function useFieldScrolling(focusFieldKey) {
 
 /** `focusFieldKey` is set when a blocked completion opened the form. */
 export function FieldsForm({ title, job, focusFieldKey }) {
-  const navigation = useNavigation();
+  const goBack = useGoBack();
   const { setFieldValues } = useJobActions();
   const decimalSeparator = useDecimalSeparator();
   const { fieldDefinitions, isLoading } = useOrganizationData();
@@ -65,7 +65,7 @@ export function FieldsForm({ title, job, focusFieldKey }) {
       return setSaveError(getSaveErrorMessage(error));
     }
     await draft.finish();
-    if (navigation.isFocused()) navigation.goBack();
+    goBack();
   }
 
   const footer = (

@@ -10,6 +10,7 @@ import { ZoomableView } from '@/components/photos/ZoomableView';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenStatusBar } from '@/components/ui/ScreenStatusBar';
 import { Text } from '@/components/ui/Text';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useJob } from '@/hooks/useJob';
 
 /** Follows the selected photo by id. When it is deleted, the photo that takes its index is selected. */
@@ -27,7 +28,8 @@ function useSelectedIndex(photos, initialPhotoId) {
   return [index, stepIndex];
 }
 
-export function PhotoViewerScreen({ navigation, route: { params } }) {
+export function PhotoViewerScreen({ route: { params } }) {
+  const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const { job, isLoading } = useJob(params.jobId);
   const photos = job?.photos ?? [];
@@ -36,8 +38,8 @@ export function PhotoViewerScreen({ navigation, route: { params } }) {
 
   const hasNoPhotos = !isLoading && !photo;
   useEffect(() => {
-    if (hasNoPhotos) navigation.goBack();
-  }, [hasNoPhotos, navigation]);
+    if (hasNoPhotos) goBack();
+  }, [hasNoPhotos, goBack]);
 
   return (
     <View className="flex-1 bg-black">
@@ -48,7 +50,7 @@ export function PhotoViewerScreen({ navigation, route: { params } }) {
             icon={X}
             label="Close"
             variant="plainHeader"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={goBack}
           />
           <Text role="heading" variant="subheading" color="onHeader" numberOfLines={1} className="flex-1">
             {photo ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
