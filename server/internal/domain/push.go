@@ -46,6 +46,8 @@ type entryRule func(push *Push, entry Entry, job *JobState, result *api.OutboxRe
 var entryRules = map[entryKind]entryRule{
 	{api.OutboxEntityJob, api.OutboxOperationUpdate}:            (*Push).applyJobChanges,
 	{api.OutboxEntityFieldValue, api.OutboxOperationUpdate}:     (*Push).applyFieldValue,
+	{api.OutboxEntityPhoto, api.OutboxOperationUpdate}:          (*Push).applyPhotoChange,
+	{api.OutboxEntityPhoto, api.OutboxOperationDelete}:          (*Push).applyPhotoChange,
 	{api.OutboxEntityProgressReport, api.OutboxOperationCreate}: (*Push).applyReport,
 	{api.OutboxEntityDocument, api.OutboxOperationCreate}:       (*Push).applyDocumentSave,
 	{api.OutboxEntityDocument, api.OutboxOperationUpdate}:       (*Push).applyDocumentSave,

@@ -52,7 +52,6 @@ func (tx *writeTx) loadPush(ctx context.Context, entries []domain.Entry) (*domai
 	tx.queueTakenJobIDLoads(push, entries)
 	tx.queueFieldLoads(push, entries)
 	tx.queueReportLoads(push, entries)
-	tx.queuePhotoLoads(push, entries)
 	tx.queueDocumentLoads(push, entries)
 	return push, tx.flush(ctx)
 }
@@ -63,9 +62,7 @@ func (s *Store) writePush(ctx context.Context, tx *writeTx, push *domain.Push) e
 	}
 	tx.queueFieldValues(slices.Collect(maps.Values(push.Fields.Changed)))
 	tx.queueReports(push.Reports.Created)
-	if err := s.writePhotos(ctx, tx, push); err != nil {
-		return err
-	}
+	tx.queuePhotoChanges(push.Photos.Changes)
 	if err := s.writeDocuments(ctx, tx, push); err != nil {
 		return err
 	}
