@@ -7,6 +7,8 @@ import (
 	"log/slog"
 	"net/netip"
 	"net/url"
+	"reflect"
+	"strings"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -57,9 +59,32 @@ type Settings interface {
 func Load[T Settings](environment map[string]string) (T, error) {
 	settings, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
 	if err != nil {
-		return settings, err
+		return settings, nameVariables(err, reflect.TypeFor[T]())
 	}
 	return settings, settings.Validate()
+}
+
+// nameVariables rewrites parse errors, which name a struct field, to name its environment variable.
+func nameVariables(err error, settingsType reflect.Type) error {
+	aggregate, ok := errors.AsType[env.AggregateError](err)
+	if !ok {
+		return err
+	}
+	for index, cause := range aggregate.Errors {
+		if parseError, ok := errors.AsType[env.ParseError](cause); ok {
+			aggregate.Errors[index] = fmt.Errorf("%s: %w", findVariableName(settingsType, parseError.Name), parseError.Err)
+		}
+	}
+	return errors.Join(aggregate.Errors...)
+}
+
+func findVariableName(settingsType reflect.Type, fieldName string) string {
+	field, isFound := settingsType.FieldByName(fieldName)
+	if !isFound {
+		field, _ = reflect.TypeFor[Database]().FieldByName(fieldName)
+	}
+	name, _, _ := strings.Cut(field.Tag.Get("env"), ",")
+	return name
 }
 
 // Validate implements Settings.

@@ -80,3 +80,7 @@ func runConcurrently(count int, run func(index int)) {
 	}
 	group.Wait()
 }
+
+func formatWorkerPath(account *testsupport.Client) string {
+	return "/dispatch/workers/" + account.ID.String()
+}

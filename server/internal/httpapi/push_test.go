@@ -220,6 +220,6 @@ func TestAPushWithACursorOfAnotherEpochAppliesNothing(t *testing.T) {
 }
 
 func (f fixture) listRejectedChanges(worker *testsupport.Client) []api.RejectedChange {
-	response := f.dispatcher.Get("/dispatch/workers/" + worker.ID.String() + "/rejected-changes")
+	response := f.dispatcher.Get(formatWorkerPath(worker) + "/rejected-changes")
 	return testsupport.Decode[api.RejectedChangeList](response, http.StatusOK).RejectedChanges
 }

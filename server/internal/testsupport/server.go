@@ -16,6 +16,9 @@ import (
 	"fielddispatch/internal/store"
 )
 
+// JWTSecret signs the access tokens of every test server.
+const JWTSecret = "a secret of at least 32 bytes for tests"
+
 // Server is a running instance with production's browser policy, a directory file store and no mailer.
 type Server struct {
 	URL         string
@@ -35,7 +38,7 @@ func StartServer(t testing.TB, configure ...func(options *app.Options)) *Server 
 	settings, err := config.Load[config.Server](map[string]string{
 		"DATABASE_URL":             CreateDatabase(t),
 		"DATABASE_MAX_CONNECTIONS": "6",
-		"JWT_SECRET":               "a secret of at least 32 bytes for tests",
+		"JWT_SECRET":               JWTSecret,
 	})
 	RequireNoError(t, err)
 	clockOffset, log := new(atomic.Int64), new(LogBuffer)
@@ -91,6 +94,27 @@ func (s *Server) Exec(sql string, args ...any) {
 	s.t.Helper()
 	_, err := s.Store.Pool().Exec(s.t.Context(), sql, args...)
 	RequireNoError(s.t, err)
+}
+
+// LockTable blocks writes to a table until the returned function is called or the test ends.
+func (s *Server) LockTable(tableName string) (unlock func()) {
+	s.t.Helper()
+	tx, err := s.Store.Pool().Begin(s.t.Context())
+	RequireNoError(s.t, err)
+	unlock = sync.OnceFunc(func() { RequireNoError(s.t, tx.Rollback(context.Background())) })
+	s.t.Cleanup(unlock)
+	_, err = tx.Exec(s.t.Context(), "LOCK TABLE "+tableName+" IN SHARE MODE")
+	RequireNoError(s.t, err)
+	return unlock
+}
+
+// WaitForBlockedQuery returns once a query of the server's database waits for a lock.
+func (s *Server) WaitForBlockedQuery() {
+	s.t.Helper()
+	WaitUntil(s.t, "a query is blocked", func() bool {
+		return QueryValue[bool](s, `
+			SELECT EXISTS (SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock')`)
+	})
 }
 
 // QueryValue returns the single value that a query of the server's database selects.
