@@ -168,7 +168,7 @@ paths:
     post:
       operationId: uploadPhoto
       x-handler-validates-body: true
-      x-max-body-mib: 11
+      x-max-body-mib: 10.25
       tags: [worker]
       summary: Upload a photo
       description: Idempotent by `id`. 404, 409 and 422 are final, and their `code` is a RejectionReason. 503 means that file storage is unavailable.
@@ -198,7 +198,7 @@ paths:
     post:
       operationId: uploadSignature
       x-handler-validates-body: true
-      x-max-body-mib: 11
+      x-max-body-mib: 10.25
       tags: [worker]
       summary: Upload a signature
       description: Idempotent by `id`. 404, 409 and 422 are final, and their `code` is a RejectionReason. 503 means that file storage is unavailable.

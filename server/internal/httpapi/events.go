@@ -60,6 +60,9 @@ func (s *Server) OpenEvents(ctx context.Context, _ api.OpenEventsRequestObject) 
 	}
 	cookieToken := getSocketCookieToken(request)
 	return upgradeResponse(func(w http.ResponseWriter) {
+		// An HTTP shutdown does not wait for a hijacked connection, so it is counted from before the upgrade.
+		s.sockets.Add(1)
+		defer s.sockets.Done()
 		// Upgrade replies to a failed handshake itself.
 		if socket, err := upgrader.Upgrade(w, request, nil); err == nil {
 			// Returning from the handler frees the HTTP connection's buffers and its grown stack.

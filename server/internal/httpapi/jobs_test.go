@@ -9,6 +9,7 @@ import (
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
+	"fielddispatch/internal/postcodes"
 	"fielddispatch/internal/testsupport"
 )
 
@@ -200,4 +201,15 @@ func TestADispatchersValueMustFitTheOptionsAndTheMaximumLength(t *testing.T) {
 
 	f.dispatcher.Put(path+"outcome", testsupport.Object{"value": "Replaced"}).RequireInvalidField("outcome")
 	f.dispatcher.Put(path+"serial", testsupport.Object{"value": "12345"}).RequireInvalidField("serial")
+}
+
+func TestANewPostcodeReplacesTheCoordinatesOfTheOldOne(t *testing.T) {
+	f := startFixture(t)
+	rows := []postcodes.Row{{Country: "US", Code: "02108", Town: "Boston", Lat: 42.36, Lng: -71.06}}
+	testsupport.RequireNoError(t, f.server.Store.ImportPostcodes(t.Context(), rows))
+	job := f.company.CreateJob(f.worker, testsupport.Object{"postcode": "90210", "lat": 34.09, "lng": -118.41})
+
+	testsupport.RequireEqual(t, f.company.UpdateJob(job.ID, testsupport.Object{"postcode": "90210"}).Lat, new(34.09))
+	testsupport.RequireEqual(t, f.company.UpdateJob(job.ID, testsupport.Object{"postcode": "02108"}).Lat, new(42.36))
+	testsupport.RequireEqual(t, f.company.UpdateJob(job.ID, testsupport.Object{"postcode": "00000"}).Lat, nil)
 }

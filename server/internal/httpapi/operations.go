@@ -62,7 +62,7 @@ func newOperation(route *routers.Route) *operation {
 	return &operation{
 		route:        route,
 		tag:          route.Operation.Tags[0],
-		maxBodyBytes: int64(maxBodyMiB) * mebibyte,
+		maxBodyBytes: int64(maxBodyMiB * mebibyte),
 		validationOptions: &openapi3filter.Options{
 			ExcludeRequestBody: extensions["x-handler-validates-body"] == true,
 		},

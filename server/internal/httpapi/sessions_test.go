@@ -2,9 +2,12 @@ package httpapi_test
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 	"testing"
 	"time"
+
+	"github.com/google/uuid"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
@@ -94,4 +97,19 @@ func TestNeitherTheLogNorTheDatabaseHoldsASecret(t *testing.T) {
 	for _, secret := range []string{testsupport.Password, session.AccessToken, session.RefreshToken} {
 		testsupport.RequireEqual(t, strings.Contains(stored+f.server.Log.String(), secret), false)
 	}
+}
+
+func TestTheSocketCheckFindsExpiredAndRevokedSessions(t *testing.T) {
+	f := startFixture(t)
+	getSessionID := func(account *testsupport.Client) uuid.UUID {
+		return testsupport.QueryValue[uuid.UUID](f.server, `SELECT id FROM sessions WHERE worker_id = $1`, account.ID)
+	}
+	validID, expiredID, revokedID := getSessionID(f.dispatcher), getSessionID(f.worker), uuid.New()
+	f.server.Exec(`UPDATE sessions SET expires_at = now() - interval '1 second' WHERE id = $1`, expiredID)
+
+	endedIDs, err := f.server.Store.ListEndedSessionIDs(t.Context(), []uuid.UUID{validID, expiredID, revokedID})
+
+	testsupport.RequireNoError(t, err)
+	testsupport.RequireEqual(t, len(endedIDs), 2)
+	testsupport.RequireEqual(t, slices.Contains(endedIDs, validID), false)
 }

@@ -69,10 +69,16 @@ func (tx *writeTx) queueJobLocks(jobIDs []uuid.UUID) map[uuid.UUID]*domain.JobSt
 }
 
 // insertJobs numbers and inserts jobs from domain.NewJob, each with the organization's default for
-// signature_required. It holds the number counter until the commit, so lock any existing jobs first.
+// signature_required. A dispatcher's job without coordinates gets those of its postcode.
+// It holds the number counter until the commit, so lock any existing jobs first.
 func (tx *writeTx) insertJobs(ctx context.Context, jobs []*domain.JobState) error {
 	if len(jobs) == 0 {
 		return nil
+	}
+	if tx.actor.IsDispatcher() {
+		if err := tx.fillJobCoordinates(ctx, jobs...); err != nil {
+			return err
+		}
 	}
 	var lastNumber int
 	err := tx.QueryRow(ctx, `

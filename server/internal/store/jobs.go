@@ -50,8 +50,14 @@ func (s *Store) UpdateJob(ctx context.Context, actor domain.Actor, jobID uuid.UU
 			return err
 		}
 		reports, err := update.Apply(job)
+		if err != nil {
+			return err
+		}
 		tx.queueReports(reports)
-		return err
+		if job.IsChanged && patch.Postcode.IsSpecified() {
+			return tx.fillJobCoordinates(ctx, job)
+		}
+		return nil
 	})
 	if err != nil {
 		return api.DispatchJob{}, err

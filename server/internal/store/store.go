@@ -60,7 +60,7 @@ func Open(ctx context.Context, options Options) (*Store, error) {
 		return nil, err
 	}
 	poolConfig.MaxConns = options.Database.MaxConnections
-	poolConfig.AfterConnect = registerTypes
+	poolConfig.AfterConnect = configureConnection
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -96,10 +96,14 @@ func parsePoolConfig(databaseURL string) (*pgxpool.Config, error) {
 	return poolConfig, nil
 }
 
-func registerTypes(_ context.Context, connection *pgx.Conn) error {
+// configureConnection turns off JIT compilation, which takes longer than any query here, and shortens the keepalive,
+// so that PostgreSQL releases the locks of an unreachable instance within a minute.
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	utcCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
 	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: utcCodec})
-	return nil
+	_, err := connection.Exec(ctx,
+		`SET jit = off; SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3`)
+	return err
 }
 
 // Close writes what is buffered and closes the connections.
