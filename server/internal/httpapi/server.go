@@ -41,7 +41,6 @@ type Options struct {
 
 // Server is the API's http.Handler.
 type Server struct {
-	api.StrictServerInterface
 	store           *store.Store
 	files           filestore.Store
 	hub             *events.Hub
