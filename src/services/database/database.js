@@ -1,6 +1,10 @@
 import { MIGRATIONS } from './migrations';
 import { createTaskQueue } from '../taskQueue';
 
+// A job's row takes a little over half of a default 4 KiB page, which would leave every page half empty.
+// Each commit is synced to storage, so a saved change survives a dead battery.
+const CONNECTION_SETTINGS = 'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
+
 export class DatabaseClosedError extends Error {
   constructor(name) {
     super(`The database ${name} is closed`);
@@ -37,7 +41,7 @@ async function migrate(connection, migrations) {
 export async function openDatabase(sqlite, name, migrations = MIGRATIONS) {
   const connection = await sqlite.openDatabase(name);
   try {
-    await connection.execute('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+    await connection.execute(CONNECTION_SETTINGS);
     await migrate(connection, migrations);
   } catch (error) {
     await connection.close();

@@ -2,6 +2,7 @@ import { isActiveStatus } from '@/domain/jobStatus';
 import { EMPTY_CHILD_RECORDS } from '@/domain/outbox/applyJobEntry';
 import { buildJobView, splitJob } from '@/domain/outbox/jobView';
 
+import { decodeChildRecords, encodeChildRecords } from './childRecords';
 import { selectUnconfirmedEntries } from './outboxRows';
 import { IN_LIST, insertRows, toListParameter } from './sql';
 
@@ -9,8 +10,8 @@ import { IN_LIST, insertRows, toListParameter } from './sql';
 const CHILDREN_IF_NEEDED = `CASE WHEN EXISTS (SELECT 1 FROM outbox WHERE job_id = jobs.id AND state <> 'confirmed')
   THEN children END`;
 
-function parseSnapshot({ header, children }) {
-  return { ...JSON.parse(header), ...(children ? JSON.parse(children) : EMPTY_CHILD_RECORDS) };
+function parseSnapshot({ id, header, children }) {
+  return { ...JSON.parse(header), ...(children ? decodeChildRecords(children, id) : EMPTY_CHILD_RECORDS) };
 }
 
 async function selectJobViews(connection, worker, jobIds, childrenExpression) {
@@ -46,7 +47,7 @@ export async function selectJobIndex(connection, worker, jobIds) {
 function toRow(job, isSeen) {
   const { header, children } = splitJob(job);
   const closedAt = isActiveStatus(job.status) ? null : Date.parse(job.completedAt ?? job.updatedAt);
-  return [job.id, closedAt, isSeen ? job.dispatchVersion : null, JSON.stringify(header), JSON.stringify(children)];
+  return [job.id, closedAt, isSeen ? job.dispatchVersion : null, JSON.stringify(header), encodeChildRecords(children)];
 }
 
 /** Stores snapshots. `isSeen(job)` decides whether a job without a snapshot starts unmarked instead of new. */

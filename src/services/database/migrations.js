@@ -1,7 +1,7 @@
 /** Migration N (from 1) raises `PRAGMA user_version` to N. Append only: phones have run the earlier ones. */
 export const MIGRATIONS = [
   `
-  -- The server's last snapshot of each job, as JSON. The job list reads only the header.
+  -- The server's last snapshot of each job, as JSON (see childRecords.js). The job list reads only the header.
   CREATE TABLE jobs (
     id TEXT PRIMARY KEY,
     closed_at INTEGER,
