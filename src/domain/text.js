@@ -18,3 +18,9 @@ export function getLengthError(text, maxLength) {
   if (excessCount <= 0) return null;
   return `Use at most ${maxLength.toLocaleString('en-US')} characters (${excessCount.toLocaleString('en-US')} too many).`;
 }
+
+/** Copies a JSON value without U+0000 in its strings. Pasted text can hold it, and PostgreSQL cannot. */
+export function removeNulCharacters(jsonValue) {
+  const replaceValue = (key, value) => (typeof value === 'string' ? value.split('\u0000').join('') : value);
+  return JSON.parse(JSON.stringify(jsonValue, replaceValue));
+}

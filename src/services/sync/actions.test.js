@@ -66,6 +66,12 @@ test.each([
   await expect(actions[actionName](createId(), ...args)).rejects.toMatchObject({ code: 'job_gone' });
 });
 
+test('a pasted NUL character, which the server refuses, is removed', async () => {
+  const { jobId, actions, getJob } = await createOfflinePhone();
+  await actions.addNote(jobId, 'Valve\u0000 replaced');
+  expect((await getJob()).reports).toMatchObject([{ note: 'Valve replaced' }]);
+});
+
 test('setFieldValues sends only the values that changed', async () => {
   const { phone, jobId, actions } = await createOfflinePhone({ fieldValues: [buildFieldValue({ value: 'A-100' })] });
   await actions.setFieldValues(jobId, { serial_number: 'A-100', pressure: '12', remarks: null });

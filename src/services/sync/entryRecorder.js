@@ -1,4 +1,5 @@
 import { getJobLabel } from '@/domain/outbox/notices';
+import { removeNulCharacters } from '@/domain/text';
 
 import { ActionError } from './actionError';
 import { createId } from '../createId';
@@ -25,6 +26,7 @@ export function createEntryRecorder({ store, clock }) {
       const job = await selectJob(connection, store.worker, jobId);
       const entries = (await decide(job, connection)).map((entry) => ({
         ...entry,
+        payload: removeNulCharacters(entry.payload),
         id: createId(),
         jobId,
         createdAt: clock.createTimestamp(),
