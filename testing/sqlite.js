@@ -31,6 +31,8 @@ export function createMemorySqlite() {
         run: async (sql, parameters = []) => void database.run(sql, parameters),
         query: async (sql, parameters = []) => queryRows(database, sql, parameters),
         async close() {
+          // The savepoint starts a transaction if none is open, so that ROLLBACK cannot fail.
+          database.exec('SAVEPOINT closing; ROLLBACK');
           contentsByName.set(name, database.export());
           database.close();
         },
