@@ -93,7 +93,7 @@ test('a new job', async ({ server, phone }) => {
   await fillInput(page, 'Contact phone', '01865 496 017');
   await fillInput(page, 'Street address', '14 Folly Bridge');
   await fillInput(page, 'Postcode', 'OX1 4JU');
-  await page.getByRole('radio', { name: 'Kennington' }).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'Oxford' }).click();
   await captureScreen(page, 'new-job-towns');
   await page.getByRole('radio', { name: 'Other' }).click();
   await fillInput(page, 'Minutes', '150');

@@ -7,6 +7,7 @@ import { isBlank, trimToNull } from './text';
 
 export const DURATION_PRESETS_MIN = [30, 60, 120];
 export const OTHER_DURATION = 'other';
+const MAX_TOWN_SUGGESTION_COUNT = 6;
 
 const foldCase = (text) => text.trim().toUpperCase();
 
@@ -87,9 +88,30 @@ export function chooseTown({ town, lat, lng }) {
   return { town, townSource: 'lookup', coordinates: { lat, lng } };
 }
 
-/** Fills the coordinates from a postcode lookup, and the town unless the worker typed one. */
+const findTown = (lookup, name) => lookup.towns.find(({ town }) => foldCase(town) === foldCase(name));
+
+/**
+ * Fills the coordinates from a postcode lookup, and the town unless the worker typed one. Among several towns it
+ * leaves the choice to the worker, because the postcode data marks none as the main one.
+ */
 export function applyPostcodeLookup(values, lookup) {
-  const match = lookup.towns.find(({ town }) => foldCase(town) === foldCase(values.town)) ?? lookup;
-  const changes = chooseTown(match);
-  return values.townSource === 'worker' && !isBlank(values.town) ? { coordinates: changes.coordinates } : changes;
+  const match = findTown(lookup, values.town);
+  const changes = chooseTown(match ?? lookup);
+  if (values.townSource === 'worker' && !isBlank(values.town)) return { coordinates: changes.coordinates };
+  return match || lookup.towns.length === 1 ? changes : { ...changes, town: '' };
+}
+
+/** Typing the name of one of the postcode's towns moves the coordinates to it. `lookup` may be undefined. */
+export function typeTown(town, lookup) {
+  const match = lookup && findTown(lookup, town);
+  return { ...(match && chooseTown(match)), town, townSource: 'worker' };
+}
+
+/** Returns a few towns to offer. A postcode can have over a hundred, so typing narrows them. */
+export function listTownSuggestions(lookup, typedTown) {
+  const matches = lookup.towns.filter(({ town }) => foldCase(town).includes(foldCase(typedTown)));
+  const firstTowns = lookup.towns.slice(0, MAX_TOWN_SUGGESTION_COUNT);
+  // Choosing one of the first towns must not hide the others.
+  if (matches.every((town) => firstTowns.includes(town))) return firstTowns;
+  return matches.slice(0, MAX_TOWN_SUGGESTION_COUNT);
 }

@@ -3,13 +3,16 @@ import {
   changePostcode,
   createBlankFormValues,
   createFollowUpFormValues,
+  listTownSuggestions,
   toFormValues,
   toJobDetails,
+  typeTown,
 } from './jobForm';
 
 const OXFORD = { town: 'Oxford', lat: 51.75, lng: -1.25 };
 const WOOTTON = { town: 'Wootton', lat: 51.7, lng: -1.31 };
-const LOOKUP = { ...OXFORD, towns: [OXFORD, WOOTTON] };
+const LOOKUP = { ...OXFORD, towns: [OXFORD] };
+const AMBIGUOUS_LOOKUP = { ...OXFORD, towns: [OXFORD, WOOTTON] };
 
 const DETAILS = {
   customerName: 'Harbor Dental',
@@ -55,22 +58,44 @@ test.each(['', '1.5', '1e3', '-5'])('the duration "%s" is not a number of minute
 });
 
 describe('applyPostcodeLookup', () => {
-  test('fills the main town and its coordinates', () => {
+  test('fills the only town and its coordinates', () => {
     expect(applyPostcodeLookup(BLANK_VALUES, LOOKUP)).toMatchObject({
       town: 'Oxford',
       coordinates: { lat: 51.75, lng: -1.25 },
     });
   });
 
+  test('leaves the choice among several towns to the worker', () => {
+    expect(applyPostcodeLookup(JOB_VALUES, AMBIGUOUS_LOOKUP)).toMatchObject({ town: '', coordinates: { lat: 51.75 } });
+  });
+
   test('keeps a typed town and uses its coordinates', () => {
     const values = { ...BLANK_VALUES, town: 'wootton ', townSource: 'worker' };
 
-    expect(applyPostcodeLookup(values, LOOKUP)).toEqual({ coordinates: { lat: 51.7, lng: -1.31 } });
+    expect(applyPostcodeLookup(values, AMBIGUOUS_LOOKUP)).toEqual({ coordinates: { lat: 51.7, lng: -1.31 } });
   });
 
   test('fills a town that was typed and deleted again', () => {
     expect(applyPostcodeLookup({ ...BLANK_VALUES, townSource: 'worker' }, LOOKUP).town).toBe('Oxford');
   });
+});
+
+test("typing one of the postcode's towns moves the coordinates to it", () => {
+  expect(typeTown('wootton', AMBIGUOUS_LOOKUP)).toEqual({
+    town: 'wootton',
+    townSource: 'worker',
+    coordinates: { lat: 51.7, lng: -1.31 },
+  });
+});
+
+test.each([
+  ['', ['Town 0', 'Town 1', 'Town 2', 'Town 3', 'Town 4', 'Town 5']],
+  ['Town 3', ['Town 0', 'Town 1', 'Town 2', 'Town 3', 'Town 4', 'Town 5']],
+  ['n 8', ['Town 8']],
+])('the suggestions for the typed town "%s" are at most six', (typedTown, expected) => {
+  const towns = Array.from({ length: 10 }, (_, index) => ({ town: `Town ${index}` }));
+
+  expect(listTownSuggestions({ towns }, typedTown).map(({ town }) => town)).toEqual(expected);
 });
 
 describe('changePostcode', () => {

@@ -28,7 +28,7 @@ func getPostcodeTownTargets(row *postcodeTown) []any {
 	return append(getTownTargets(&row.Town), &row.code)
 }
 
-// LookupPostcode returns the towns of a typed postcode in the organization's country, largest first.
+// LookupPostcode returns the towns of a typed postcode in the organization's country.
 func (s *Store) LookupPostcode(ctx context.Context, orgID uuid.UUID, typedCode string) ([]api.Town, error) {
 	townsByCode, err := findPostcodeTowns(ctx, s.pool, orgID, []string{typedCode})
 	if err == nil && len(townsByCode[typedCode]) == 0 {
@@ -37,7 +37,8 @@ func (s *Store) LookupPostcode(ctx context.Context, orgID uuid.UUID, typedCode s
 	return townsByCode[typedCode], err
 }
 
-// findPostcodeTowns returns the towns of each typed code, largest first: GeoNames marks none as the main one.
+// findPostcodeTowns returns the towns of each typed code. GeoNames marks none as the main one, so those with the
+// most postcodes come first.
 func findPostcodeTowns(ctx context.Context, db querier, orgID uuid.UUID, typedCodes []string) (map[string][]api.Town, error) {
 	country, err := queryOne(ctx, db, getValueTarget[string], `SELECT country FROM organizations WHERE id = $1`, orgID)
 	if err != nil {

@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { applyPostcodeLookup, changePostcode, chooseTown } from '@/domain/jobForm';
+import { applyPostcodeLookup, changePostcode, chooseTown, listTownSuggestions, typeTown } from '@/domain/jobForm';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePostcodeLookup } from '@/hooks/usePostcodeLookup';
 import { useThemeColors } from '@/hooks/useThemeColors';
@@ -17,10 +17,14 @@ const LOOKUP_HINTS = {
   failed: 'Couldn’t look up the postcode. Type the town yourself.',
 };
 
-function TownChoices({ towns, selectedTown, onChoose }) {
+function TownChoices({ lookup, selectedTown, onChoose }) {
+  const towns = listTownSuggestions(lookup, selectedTown);
+  const instruction = towns.length < lookup.towns.length ? 'Choose one, or type to find it.' : 'Choose one.';
   return (
     <View>
-      <Text variant="supporting">This postcode covers {towns.length} towns:</Text>
+      <Text variant="supporting">
+        This postcode covers {lookup.towns.length} towns. {instruction}
+      </Text>
       <View role="radiogroup" aria-label="Towns in this postcode" className="flex-row flex-wrap gap-x-2">
         {towns.map((town) => (
           <Chip
@@ -46,7 +50,7 @@ export function PostcodeFields({ draft, initialValues, getFieldProps }) {
   const { values, changedValues, setValues } = draft;
   const { status, lookup } = usePostcodeLookup(changedValues.postcode ?? '');
   const isLookupUnapplied = lookup !== undefined && values.coordinates === null;
-  useAnnouncement(lookup ? `Postcode found: ${lookup.town}` : LOOKUP_HINTS[status]);
+  useAnnouncement(lookup ? 'Postcode found' : LOOKUP_HINTS[status]);
 
   useEffect(() => {
     if (isLookupUnapplied) setValues((current) => applyPostcodeLookup(current, lookup));
@@ -68,13 +72,13 @@ export function PostcodeFields({ draft, initialValues, getFieldProps }) {
           {...getFieldProps('town')}
           label="Town"
           autoCapitalize="words"
-          onChangeText={(town) => setValues({ town, townSource: 'worker' })}
+          onChangeText={(town) => setValues(typeTown(town, lookup))}
           className="flex-1"
         />
       </View>
       {LOOKUP_HINTS[status] && <Text variant="supporting">{LOOKUP_HINTS[status]}</Text>}
       {lookup?.towns.length > 1 && (
-        <TownChoices towns={lookup.towns} selectedTown={values.town} onChoose={(town) => setValues(chooseTown(town))} />
+        <TownChoices lookup={lookup} selectedTown={values.town} onChoose={(town) => setValues(chooseTown(town))} />
       )}
     </View>
   );

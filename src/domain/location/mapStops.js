@@ -10,7 +10,10 @@ const NEARBY_DISTANCE_M = 50_000;
  * @returns {Stop[]}
  */
 export function listStops(jobs, requestedJobId) {
-  const activeStops = selectJobs(jobs, { filter: 'active', query: '' }).map((job, index) => ({ number: index + 1, job }));
+  const activeStops = selectJobs(jobs, { filter: 'active', query: '' }).map((job, index) => ({
+    number: index + 1,
+    job,
+  }));
   const closedJob = jobs.find((job) => job.id === requestedJobId && !job.isActive);
   return closedJob ? [{ number: null, job: closedJob }, ...activeStops] : activeStops;
 }

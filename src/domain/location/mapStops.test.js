@@ -12,7 +12,11 @@ const createJob = (id, hour, overrides) => ({
 
 const summarize = (stops) => stops.map(({ number, job }) => [number, job.id]);
 
-const JOBS = [createJob('late', 15), createJob('closed', 10, { status: 'completed', isActive: false }), createJob('early', 11)];
+const JOBS = [
+  createJob('late', 15),
+  createJob('closed', 10, { status: 'completed', isActive: false }),
+  createJob('early', 11),
+];
 
 test('active jobs are numbered in schedule order', () => {
   expect(summarize(listStops(JOBS))).toEqual([

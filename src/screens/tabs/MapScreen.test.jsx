@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { MapScreen } from './MapScreen';
+import { FakeMapMarker, FakeMapView } from '../../../dev/fakes/location/FakeMapView';
 import { buildJob } from '../../../testing/factories';
 import { createManualLocationAdapters } from '../../../testing/locationSharing';
 import { renderScreen } from '../../../testing/render';
@@ -18,7 +19,7 @@ function renderMap({ access, answers, adapters, ...options } = {}) {
   const locationAdapters = createManualLocationAdapters({ position: POSITION, access, answers });
   return renderScreen(MapScreen, {
     jobs: [BAKERY, DENTIST, UNLOCATED],
-    adapters: { ...locationAdapters, ...adapters },
+    adapters: { MapView: FakeMapView, MapMarker: FakeMapMarker, ...locationAdapters, ...adapters },
     ...options,
   });
 }

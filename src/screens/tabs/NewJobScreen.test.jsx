@@ -62,9 +62,8 @@ test('invalid input is explained and nothing is saved', async () => {
 test('a postcode with several towns offers a choice', async () => {
   const phone = await renderForm();
   fillInput('Postcode', 'ox1');
-  await waitForTown('Oxford');
 
-  await userEvent.press(screen.getByRole('radio', { name: 'Wootton' }));
+  await userEvent.press(await screen.findByRole('radio', { name: 'Wootton' }, LOOKUP_WAIT));
 
   expect(await saveJob(phone)).toMatchObject({ ...WOOTTON, postcode: 'OX1' });
 });
