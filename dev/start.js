@@ -25,12 +25,16 @@ async function prepareDatabase(databaseUrl) {
   }
 }
 
-async function startServer({ serverEnv }) {
+async function startServer({ serverEnv, serverLogPath }) {
   console.log('Building the server…');
   const binaryPath = await buildDevServer();
   const runCommand = (args, input) => runProgram(binaryPath, args, { env: serverEnv, input });
   await runCommand(['migrate']);
-  const server = await startServerProcess({ binaryPath, env: serverEnv, output: 'inherit' });
+  const server = await startServerProcess({ binaryPath, env: serverEnv, logPath: serverLogPath });
+  server.child.on(
+    'exit',
+    (code) => code && console.error(`The server exited with code ${code}. See ${serverLogPath}.`),
+  );
   children.push(server.child);
   await seedDatabaseOnce({ url: server.url, databaseUrl: serverEnv.DATABASE_URL, runCommand });
 }
@@ -62,7 +66,7 @@ async function printAddressesWhenReady({ previewUrl, consoleUrl, phoneApiUrl, se
   Console        ${consoleUrl}   sign in as ${DISPATCHER.username}
   Password       ${PASSWORD}
   API            ${phoneApiUrl}
-  Files, mail    ${path.relative(ROOT_DIRECTORY, serverEnv.DEV_DATA_DIR)}
+  Server data    ${path.relative(ROOT_DIRECTORY, serverEnv.DEV_DATA_DIR)} (log, files and mail)
 `);
 }
 

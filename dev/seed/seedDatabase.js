@@ -5,7 +5,7 @@ import { DISPATCHER, PASSWORD, WORKERS } from './accounts';
 import { FIELD_DEFINITIONS, ORGANIZATION, ORGANIZATION_DETAILS, PRICE_LIST } from './catalog';
 import { JOBS } from './jobs';
 import { importPostcodes } from './postcodes';
-import { sendPosition, sendWorkHistory } from './workHistory';
+import { confirmDelivery, sendPosition, sendWorkHistory } from './workHistory';
 import { createApiSession } from '../stack/apiSession';
 import { queryDatabase } from '../stack/database';
 import { createOrganization } from '../stack/organization';
@@ -60,4 +60,5 @@ export async function seedDatabaseOnce(server) {
   const api = await seedOrganization(server);
   const sessionsByUsername = await seedWorkers(server.url, api);
   for (const job of JOBS) await seedJob(api, sessionsByUsername.get(job.username), job);
+  for (const workerSession of sessionsByUsername.values()) await confirmDelivery(workerSession);
 }

@@ -56,7 +56,13 @@ export async function sendWorkHistory({ api, worker }, job, status) {
 
 /** Puts a worker on shift, near `job`. */
 export async function sendPosition({ api }, job) {
-  const ping = { id: randomUUID(), lat: job.lat + 0.002, lng: job.lng + 0.002, accuracyM: 12, batteryPct: 76 };
+  const ping = { id: randomUUID(), lat: job.lat + 0.004, lng: job.lng - 0.009, accuracyM: 12, batteryPct: 76 };
   await api.put('/location/sharing', { sharingLocation: true });
   await api.post('/location/pings', [{ ...ping, recordedAt: new Date() }]);
+}
+
+/** Pulls as a phone does: the second pull confirms the first, so the console shows the jobs as delivered. */
+export async function confirmDelivery({ api }) {
+  const { data: page } = await api.get('/sync');
+  await api.get('/sync', { params: { since: page.cursor } });
 }

@@ -54,6 +54,7 @@ export async function loadDevSettings({ isLan }) {
     phoneApiUrl: `http://${isLan ? findLanAddress() : LOOPBACK_HOST}:${ports.api}`,
     previewUrl: `http://localhost:${ports.expo}`,
     consoleUrl: `http://localhost:${ports.console}`,
+    serverLogPath: path.join(DATA_DIRECTORY, 'server.log'),
     serverEnv: {
       DATABASE_URL: process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL,
       LISTEN_ADDR: `${isLan ? '0.0.0.0' : LOOPBACK_HOST}:${ports.api}`,

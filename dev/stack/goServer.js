@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import fs from 'node:fs';
 import path from 'node:path';
 
 import { BUILD_CACHE_DIRECTORY, SERVER_DIRECTORY } from './paths';
@@ -25,14 +26,16 @@ export function buildProductionServer() {
  * @param {object} options
  * @param {string} options.binaryPath
  * @param {Record<string, string>} options.env The server's settings; `LISTEN_ADDR` is required.
- * @param {'inherit' | number} options.output Where the log goes: this terminal or a file descriptor.
+ * @param {string} options.logPath The file to which the server's log is appended.
  */
-export async function startServerProcess({ binaryPath, env, output }) {
+export async function startServerProcess({ binaryPath, env, logPath }) {
   const url = `http://${LOOPBACK_HOST}:${env.LISTEN_ADDR.split(':').at(-1)}`;
+  const output = fs.openSync(logPath, 'a');
   const child = spawn(binaryPath, ['serve'], { env: { ...process.env, ...env }, stdio: ['ignore', output, output] });
+  fs.closeSync(output);
   try {
     await waitUntil(`the server at ${url} is ready`, () => {
-      if (!isRunning(child)) throw new Error(`The server at ${url} exited with code ${child.exitCode}`);
+      if (!isRunning(child)) throw new Error(`The server at ${url} exited with code ${child.exitCode}; see ${logPath}`);
       return isUrlReady(`${url}/readyz`);
     });
   } catch (error) {

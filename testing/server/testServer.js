@@ -17,7 +17,6 @@ export async function startTestServer(settings = {}) {
   const database = await createTemporaryDatabase();
   const dataDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'field-dispatch-'));
   const logPath = path.join(dataDirectory, 'server.log');
-  const logFile = await fs.open(logPath, 'a');
   const env = {
     DATABASE_URL: database.url,
     LISTEN_ADDR: `${LOOPBACK_HOST}:${await findFreePort()}`,
@@ -28,7 +27,7 @@ export async function startTestServer(settings = {}) {
   const runCommand = (args, input) => runProgram(binaryPath, args, { env, input });
 
   await runCommand(['migrate']);
-  const serverProcess = await startServerProcess({ binaryPath, env, output: logFile.fd });
+  const serverProcess = await startServerProcess({ binaryPath, env, logPath });
 
   return {
     url: serverProcess.url,
@@ -40,7 +39,6 @@ export async function startTestServer(settings = {}) {
     readLog: () => fs.readFile(logPath, 'utf8'),
     async stop() {
       await serverProcess.stop();
-      await logFile.close();
       await database.drop();
       await fs.rm(dataDirectory, { recursive: true });
     },
