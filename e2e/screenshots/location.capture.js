@@ -50,8 +50,9 @@ test('the map and its list', async ({ company, worker, phone }) => {
 
   await phone.goOffline();
   await captureScreen(page, 'map-offline-list');
-  await page.getByText(JOBS.at(-1).customerName).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'map-offline-list-end');
+  await pressButton(page, 'Show map');
+  await page.getByTestId('stop-strip').evaluate((strip) => strip.scrollBy({ left: strip.scrollWidth }));
+  await captureScreen(page, 'map-offline-no-pin');
 });
 
 test('going on shift', async ({ worker, phone }) => {

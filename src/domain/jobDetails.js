@@ -21,7 +21,7 @@ function getDurationError(durationMin) {
 /**
  * Checks what the server checks.
  * @param {JobDetails} details
- * @returns {Record<string, string>} A message for each invalid property; empty if all are valid.
+ * @returns {Record<string, string>} A message for each invalid property, in form order; empty if all are valid.
  */
 export function validateJobDetails(details) {
   const errors = {
@@ -29,13 +29,13 @@ export function validateJobDetails(details) {
       ? 'Enter the customer’s name.'
       : getShortTextError(details.customerName),
     contactPhone: getShortTextError(details.contactPhone),
-    contactEmail: getEmailError(details.contactEmail),
     postcode: getShortTextError(details.postcode),
     town: getShortTextError(details.town),
     address: isBlank(details.address) ? 'Enter the street address.' : getShortTextError(details.address),
-    description: getLengthError(details.description, LIMITS.longTextLength),
     scheduledStart: Number.isNaN(Date.parse(details.scheduledStart)) ? 'Choose a start date and time.' : null,
     durationMin: getDurationError(details.durationMin),
+    description: getLengthError(details.description, LIMITS.longTextLength),
+    contactEmail: getEmailError(details.contactEmail),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message !== null));
 }

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import Svg, { Defs, Pattern, Rect } from 'react-native-svg';
 
 const PALETTES = {
-  light: { street: '#FFFFFF', block: '#E8EAED', building: '#DFE1E6', park: '#CFE6CD', water: '#C3DDF2' },
-  dark: { street: '#33363D', block: '#1D1F24', building: '#23262C', park: '#1C3227', water: '#172C40' },
+  light: { street: '#FFFFFF', block: '#E8EAED', building: '#DFE1E6', park: '#CFE6CD' },
+  dark: { street: '#282C34', block: '#111317', building: '#16191E', park: '#12261C' },
 };
 
 const BLOCK_WIDTH = 52;
@@ -48,7 +48,6 @@ export function StreetGrid({ origin, colorScheme }) {
           {BLOCKS.map((block, index) => (
             <Rect key={index} {...block} rx={3} fill={getBlockColor(index, palette)} />
           ))}
-          <Path d="M288 118c14-20 48-16 54 6s-8 44-30 42-36-28-24-48z" fill={palette.water} />
         </Pattern>
       </Defs>
       <Rect width="100%" height="100%" fill="url(#streets)" />

@@ -13,8 +13,8 @@ import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { DurationField } from './DurationField';
 import { PostcodeFields } from './PostcodeFields';
 
-// The return key moves along these inputs.
-const INPUT_ORDER = ['customerName', 'contactPhone', 'contactEmail', 'postcode', 'town', 'address', 'description'];
+// The input that the return key moves to.
+const NEXT_INPUT_NAMES = { customerName: 'contactPhone', contactPhone: 'postcode', postcode: 'town', town: 'address' };
 
 /**
  * The form for a job's details. `draft` is useFormDraft over `initialValues`, and `onSave` receives valid JobDetails.
@@ -39,10 +39,10 @@ export function JobForm({ draft, initialValues, saveLabel = 'Save job', onSave, 
     // The details are the customer's, so the worker's own must not be suggested.
     autoComplete: 'off',
     onChangeText: (text) => draft.setValue(name, text),
-    ...(name !== 'description' && {
+    ...(name in NEXT_INPUT_NAMES && {
       enterKeyHint: 'next',
       submitBehavior: 'submit',
-      onSubmitEditing: () => focusInput(INPUT_ORDER[INPUT_ORDER.indexOf(name) + 1]),
+      onSubmitEditing: () => focusInput(NEXT_INPUT_NAMES[name]),
     }),
   });
 
@@ -72,13 +72,6 @@ export function JobForm({ draft, initialValues, saveLabel = 'Save job', onSave, 
         autoCorrect={false}
       />
       <TextField {...getFieldProps('contactPhone')} label="Contact phone" inputMode="tel" />
-      <TextField
-        {...getFieldProps('contactEmail')}
-        label="Contact email"
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
       <PostcodeFields draft={draft} initialValues={initialValues} getFieldProps={getFieldProps} />
       <TextField
         {...getFieldProps('address')}
@@ -87,7 +80,6 @@ export function JobForm({ draft, initialValues, saveLabel = 'Save job', onSave, 
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField {...getFieldProps('description')} label="Description" placeholder="What needs doing?" multiline />
       <DateInput
         label="Start"
         mode="datetime"
@@ -95,6 +87,14 @@ export function JobForm({ draft, initialValues, saveLabel = 'Save job', onSave, 
         onChange={(date) => draft.setValue('scheduledStart', date.toISOString())}
       />
       <DurationField ref={getInputRef('durationMin')} draft={draft} error={errors.durationMin} />
+      <TextField {...getFieldProps('description')} label="Description" placeholder="What needs doing?" multiline />
+      <TextField
+        {...getFieldProps('contactEmail')}
+        label="Contact email"
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +10,8 @@ import { applyPostcodeLookup, changePostcode, chooseTown, listTownSuggestions, t
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePostcodeLookup } from '@/hooks/usePostcodeLookup';
 import { useThemeColors } from '@/hooks/useThemeColors';
+
+const MIN_SIDE_BY_SIDE_WIDTH = 350;
 
 const LOOKUP_HINTS = {
   notFound: 'Postcode not found. Check it, or type the town yourself.',
@@ -49,6 +51,8 @@ function LookupIndicator({ status }) {
 export function PostcodeFields({ draft, initialValues, getFieldProps }) {
   const { values, changedValues, setValues } = draft;
   const { status, lookup } = usePostcodeLookup(changedValues.postcode ?? '');
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width / fontScale >= MIN_SIDE_BY_SIDE_WIDTH;
   const isLookupUnapplied = lookup !== undefined && values.coordinates === null;
   useAnnouncement(lookup ? 'Postcode found' : LOOKUP_HINTS[status]);
 
@@ -58,7 +62,7 @@ export function PostcodeFields({ draft, initialValues, getFieldProps }) {
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row gap-3">
+      <View className={isSideBySide ? 'flex-row gap-3' : 'gap-4'}>
         <TextField
           {...getFieldProps('postcode')}
           label="Postcode"
@@ -66,14 +70,14 @@ export function PostcodeFields({ draft, initialValues, getFieldProps }) {
           autoCorrect={false}
           trailing={['loading', 'found'].includes(status) && <LookupIndicator status={status} />}
           onChangeText={(postcode) => setValues((current) => changePostcode(current, postcode, initialValues))}
-          className="w-[152px]"
+          className={isSideBySide ? 'w-[44%]' : ''}
         />
         <TextField
           {...getFieldProps('town')}
           label="Town"
           autoCapitalize="words"
           onChangeText={(town) => setValues(typeTown(town, lookup))}
-          className="flex-1"
+          className={isSideBySide ? 'flex-1' : ''}
         />
       </View>
       {LOOKUP_HINTS[status] && <Text variant="supporting">{LOOKUP_HINTS[status]}</Text>}

@@ -1,12 +1,17 @@
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { Platform } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useAdapters } from '@/contexts/ServicesContext';
 import { SHARING_PROBLEMS } from '@/domain/location/sharingMessages';
 
-// Every other problem is solved in the system settings.
-const RETRY_LABELS = { expired: 'Go on shift', failed: 'Try again' };
+// Every other problem is solved in the system settings. Only Android has a prompt that turns location services on.
+const RETRY_LABELS = {
+  expired: 'Go on shift',
+  failed: 'Try again',
+  servicesOff: Platform.select({ android: 'Turn on location' }),
+};
 
 /** Explains why the worker is off shift. `problem` is a key of SHARING_PROBLEMS. */
 export function SharingProblemSheet({ problem, hasShiftEnded, onRetry, onClose }) {

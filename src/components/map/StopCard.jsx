@@ -19,7 +19,7 @@ function Distance({ job, position }) {
     <View className="shrink flex-row items-center gap-1.5">
       <Icon icon={isOnMap ? Route : MapPinOff} color="muted" size={16} />
       <Text variant="supporting" weight="medium" className="shrink">
-        {isOnMap ? formatDistance(calculateDistanceM(position, job), locale.getLocale()) : 'Not on the map'}
+        {isOnMap ? formatDistance(calculateDistanceM(position, job), locale.getLocale()) : 'No pin'}
       </Text>
     </View>
   );

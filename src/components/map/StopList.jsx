@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { StopCard } from './StopCard';
 
 const NOTICES = {
-  offline: { icon: CloudOff, title: 'You’re offline', message: 'Here are your jobs as a list until the map can load.' },
+  offline: { icon: CloudOff, title: 'You’re offline', message: 'The map is back when you reconnect.' },
   noMapKey: { tone: 'neutral', message: 'This version of the app has no map, so your jobs are listed.' },
 };
 

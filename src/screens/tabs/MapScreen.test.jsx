@@ -55,7 +55,7 @@ test('jobs that share a pin are offered in a sheet', async () => {
 test('a job without coordinates keeps its card', async () => {
   await renderMap();
 
-  expect(await screen.findByRole('button', { name: /Hillside Farm/ })).toHaveTextContent(/Not on the map/);
+  expect(await screen.findByRole('button', { name: /Hillside Farm/ })).toHaveTextContent(/No pin/);
 });
 
 test('the camera follows the requested job, the card strip and the overview button', async () => {

@@ -33,8 +33,9 @@ export function createLocationSharing({ adapters, session }) {
     const problem = findAccessProblem(access);
     if (problem !== null) return problem;
 
-    // Android 13 hides the persistent notification too without this permission.
-    if ((await notifications.getPermission()) === 'undetermined') await notifications.requestPermission();
+    // Android 13 reports `denied` before its first prompt, and hides even the persistent notification until then.
+    if (['undetermined', 'denied'].includes(await notifications.getPermission()))
+      await notifications.requestPermission();
     const tracker = await loadTracker();
     await tracker.start();
     const isBackgroundPromptDue = access.background !== 'granted' && !tracker.store.getShift().hasSeenBackgroundPrompt;

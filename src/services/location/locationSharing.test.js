@@ -26,6 +26,12 @@ describe('going on shift', () => {
     expect(phone.adapters.location.getPersistentNotification()).toBeNull();
   });
 
+  test.each(['undetermined', 'denied'])('asks for a notification permission that is %s', async (permission) => {
+    const phone = await createSharingPhone({ location: { notifications: { permission } } });
+
+    expect(await phone.adapters.notifications.getPermission()).toBe('granted');
+  });
+
   test('stays off shift when the system refuses to start updates', async () => {
     const phone = await createSharingPhone({ isOnShift: false });
     jest.spyOn(phone.adapters.location, 'startUpdates').mockRejectedValue(new Error('Service start is not allowed'));
