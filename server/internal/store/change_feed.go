@@ -40,7 +40,7 @@ func (tx *writeTx) queueJobChanges() {
 			changes = append(changes, feedChange{JobID: job.ID, WorkerID: *job.AssigneeID})
 		}
 	}
-	tx.queueJobUpdates(updates)
+	tx.queueJobUpdates(updates, changedJobIDs)
 	tx.queueFeedChanges(changes)
 	tx.publish(createJobMessages(tx.actor.OrgID, changedJobIDs)...)
 }
@@ -50,16 +50,16 @@ func (tx *writeTx) queueFeedChanges(changes []feedChange) {
 	if len(changes) == 0 {
 		return
 	}
-	workerIDs := map[uuid.UUID]struct{}{}
+	workerIDSet := map[uuid.UUID]struct{}{}
 	for _, change := range changes {
-		workerIDs[change.WorkerID] = struct{}{}
+		workerIDSet[change.WorkerID] = struct{}{}
 	}
-	for workerID := range workerIDs {
+	workerIDs := slices.Collect(maps.Keys(workerIDSet))
+	for _, workerID := range workerIDs {
 		tx.publish(events.NewSyncMessage(workerID))
 	}
 	if len(workerIDs) > 1 {
-		tx.queue(`SELECT FROM sync_counters WHERE worker_id = ANY($1) ORDER BY worker_id FOR NO KEY UPDATE`,
-			slices.Collect(maps.Keys(workerIDs)))
+		tx.queue(`SELECT FROM sync_counters WHERE worker_id = ANY($1) ORDER BY worker_id FOR NO KEY UPDATE`, workerIDs)
 	}
 	tx.queue(`
 		WITH changes AS (
@@ -68,7 +68,7 @@ func (tx *writeTx) queueFeedChanges(changes []feedChange) {
 		), counters AS (
 			UPDATE sync_counters SET value = value + change_count
 			FROM (SELECT worker_id, count(*) AS change_count FROM changes GROUP BY worker_id) AS totals
-			WHERE sync_counters.worker_id = totals.worker_id
+			WHERE sync_counters.worker_id = totals.worker_id AND sync_counters.worker_id = ANY($3)
 			RETURNING sync_counters.worker_id, value - change_count AS previous_value
 		)
 		INSERT INTO job_assignments AS stored (job_id, worker_id, is_removed, change_counter, dispatch_counter)
@@ -79,7 +79,7 @@ func (tx *writeTx) queueFeedChanges(changes []feedChange) {
 			is_removed = excluded.is_removed,
 			change_counter = excluded.change_counter,
 			dispatch_counter = greatest(stored.dispatch_counter, excluded.dispatch_counter)`,
-		changes, tx.actor.IsDispatcher())
+		changes, tx.actor.IsDispatcher(), workerIDs)
 }
 
 func createJobMessages(orgID uuid.UUID, jobIDs []uuid.UUID) []events.Message {

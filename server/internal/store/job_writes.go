@@ -111,7 +111,8 @@ func (tx *writeTx) insertJobs(ctx context.Context, jobs []*domain.JobState) erro
 	return tx.flush(ctx)
 }
 
-func (tx *writeTx) queueJobUpdates(records []jobRecord) {
+// queueJobUpdates also filters by jobIDs: the planner cannot estimate a record set, and would scan a mid-sized table.
+func (tx *writeTx) queueJobUpdates(records []jobRecord, jobIDs []uuid.UUID) {
 	if len(records) == 0 {
 		return
 	}
@@ -122,7 +123,7 @@ func (tx *writeTx) queueJobUpdates(records []jobRecord) {
 			lat = record.lat, lng = record.lng, description = record.description, scheduled_start = "scheduledStart",
 			duration_min = "durationMin", status = record.status, completed_at = "completedAt", closed_at = "closedAt",
 			updated_at = "updatedAt", version = record.version, dispatch_version = "dispatchVersion"
-		FROM `+jobRecordSet+` WHERE jobs.id = record.id`, records)
+		FROM `+jobRecordSet+` WHERE jobs.id = record.id AND jobs.id = ANY($2)`, records, jobIDs)
 }
 
 // getNextRecord returns job's row as this transaction leaves it.

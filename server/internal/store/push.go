@@ -76,12 +76,14 @@ type storedResult struct {
 	result  api.OutboxResult
 }
 
+// queueResultLoads looks each entry up by key. Without the LIMIT, the planner may read the worker's whole history.
 func (tx *writeTx) queueResultLoads(push *domain.Push, entryIDs []uuid.UUID) {
 	push.Results = make(map[uuid.UUID]api.OutboxResult, len(entryIDs))
 	queueQuery(&tx.pending,
 		func(row *storedResult) []any { return []any{&row.entryID, &row.result} },
-		func(row storedResult) { push.Results[row.entryID] = row.result },
-		`SELECT entry_id, result FROM outbox_results WHERE worker_id = $1 AND entry_id = ANY($2)`,
+		func(row storedResult) { push.Results[row.entryID] = row.result }, `
+		SELECT sent_id, result FROM unnest($2::uuid[]) AS sent_id,
+			LATERAL (SELECT result FROM outbox_results WHERE worker_id = $1 AND entry_id = sent_id LIMIT 1) AS stored`,
 		tx.actor.WorkerID, entryIDs)
 }
 
@@ -134,7 +136,6 @@ func (tx *writeTx) queueReportLoads(push *domain.Push, entries []domain.Entry) {
 		func(report *api.ProgressReport) []any { return []any{&report.JobID, &report.ID, &report.IsApplied} },
 		func(report api.ProgressReport) {
 			push.Reports.IsApplied[domain.RecordRef{JobID: report.JobID, ID: report.ID}] = report.IsApplied
-		}, `
-		SELECT job_id, id, is_applied FROM progress_reports
-		JOIN unnest($1::uuid[], $2::uuid[]) AS sent (job_id, id) USING (job_id, id)`, jobIDs, reportIDs)
+		},
+		`SELECT job_id, id, is_applied FROM progress_reports WHERE job_id = ANY($1) AND id = ANY($2)`, jobIDs, reportIDs)
 }

@@ -9,10 +9,11 @@ import (
 	"fielddispatch/internal/domain"
 )
 
+// The LIMIT makes the planner look authors up by key, rather than hash every account for each pull.
 const selectReports = `
 	SELECT progress_reports.id, job_id, author_id, display_name, role, note, status_from, status_to,
 		progress_reports.created_at, lat, lng, is_applied
-	FROM progress_reports JOIN workers ON workers.id = author_id`
+	FROM progress_reports, LATERAL (SELECT display_name, role FROM workers WHERE workers.id = author_id LIMIT 1) AS author`
 
 func getReportTargets(report *api.ProgressReport) []any {
 	return []any{

@@ -13,7 +13,6 @@ import (
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
@@ -99,8 +98,7 @@ func parsePoolConfig(databaseURL string) (*pgxpool.Config, error) {
 // configureConnection turns off JIT compilation, which takes longer than any query here, and shortens the keepalive,
 // so that PostgreSQL releases the locks of an unreachable instance within a minute.
 func configureConnection(ctx context.Context, connection *pgx.Conn) error {
-	utcCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
-	connection.TypeMap().RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: utcCodec})
+	registerTypes(connection.TypeMap())
 	_, err := connection.Exec(ctx,
 		`SET jit = off; SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10; SET tcp_keepalives_count = 3`)
 	return err
