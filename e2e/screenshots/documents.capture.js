@@ -60,6 +60,7 @@ test('from a quote to an invoice', async ({ company, worker, phone }) => {
   await page.getByRole('button', { name: 'Issue', exact: true }).click();
   await captureScreen(page, 'document-issue-offline');
   await page.getByRole('button', { name: 'Issue and email' }).click();
+  await page.getByText('Read-only').waitFor();
   await captureScreen(page, 'document-invoice');
   await page.getByText('Read-only').scrollIntoViewIfNeeded();
   await captureScreen(page, 'document-invoice-status');

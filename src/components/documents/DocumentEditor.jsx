@@ -17,7 +17,7 @@ import { useMoneyLocale } from '@/hooks/useMoneyLocale';
 import { CustomerDetails } from './CustomerDetails';
 import { IssueSheet } from './IssueSheet';
 import { LineItemsEditor } from './LineItemsEditor';
-import { SourceQuoteBanner } from './SourceQuoteBanner';
+import { SourceQuoteLink } from './SourceQuoteLink';
 import { Totals } from './Totals';
 
 const KIND_OPTIONS = Object.entries(KIND_LABELS).map(([value, label]) => ({ value, label }));
@@ -81,7 +81,7 @@ export function DocumentEditor({ job, documentId, savedDraft, defaultKind, organ
           onChange={(value) => draft.setValue('kind', value)}
         />
       )}
-      <SourceQuoteBanner documents={job.documents} content={draft.values} onConvert={draft.setValues} />
+      <SourceQuoteLink documents={job.documents} content={draft.values} onConvert={draft.setValues} />
       <Card>
         <CustomerDetails kind={kind} customer={createCustomerSnapshot(job)} />
       </Card>

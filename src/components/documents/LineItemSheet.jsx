@@ -65,27 +65,23 @@ export function LineItemSheet({ form, kind, lineItems, reports, locale, onChange
       />
       <View className="gap-1">
         <View className="flex-row gap-3">
-          <TextField label="Quantity" className="flex-1" {...NUMBER_INPUT_PROPS} {...getInputProps('quantity')} />
+          <TextField label="Quantity" className="w-2/5" {...NUMBER_INPUT_PROPS} {...getInputProps('quantity')} />
           <TextField
-            label="Tax rate"
+            label="Unit price"
             className="flex-1"
-            trailing={<Text color="muted">%</Text>}
+            placeholder={formatMoneyInput(0, locale.currency, locale.decimalSeparator)}
+            trailing={<Text variant="supporting">{locale.currency}</Text>}
             {...NUMBER_INPUT_PROPS}
-            {...getInputProps('taxRatePct')}
+            {...getInputProps('unitPriceCents')}
           />
         </View>
         <TimeOnSiteChip reports={reports} locale={locale} onSelect={(quantity) => onChange({ quantity })} />
       </View>
       <TextField
-        label="Unit price"
-        placeholder={formatMoneyInput(0, locale.currency, locale.decimalSeparator)}
-        trailing={
-          <Text color="muted" className="pr-3">
-            {locale.currency}
-          </Text>
-        }
+        label="Tax rate"
+        trailing={<Text variant="supporting">%</Text>}
         {...NUMBER_INPUT_PROPS}
-        {...getInputProps('unitPriceCents')}
+        {...getInputProps('taxRatePct')}
       />
       <ConfirmSheet
         isVisible={isDiscardVisible}

@@ -21,7 +21,14 @@ export function PriceListSheet({ priceListItems, locale, onSelect, onClose }) {
   return (
     <Sheet isVisible title="Price list" onClose={onClose}>
       {priceListItems.length >= MIN_SEARCHABLE_COUNT && (
-        <TextField label="Search" inputMode="search" autoCorrect={false} value={query} onChangeText={setQuery} />
+        <TextField
+          label="Search"
+          placeholder="Item name"
+          inputMode="search"
+          autoCorrect={false}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       <RowGroup isCard={false}>
         {matches.slice(0, MAX_VISIBLE_COUNT).map((item) => (

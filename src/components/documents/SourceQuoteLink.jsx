@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
+import Link from 'lucide-react-native/icons/link';
 
 import { Banner } from '@/components/ui/Banner';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { convertQuote, isConvertible } from '@/domain/documents/conversion';
 import { createId } from '@/services/createId';
 
 /** Links an invoice to its quote. For an empty invoice it offers the job's newest unconverted quote. */
-export function SourceQuoteBanner({ documents, content, onConvert }) {
+export function SourceQuoteLink({ documents, content, onConvert }) {
   const navigation = useNavigation();
 
   const sourceQuote = documents.find(({ id }) => id === content.sourceQuoteId);
@@ -15,12 +18,9 @@ export function SourceQuoteBanner({ documents, content, onConvert }) {
       if (navigation.isFocused()) navigation.push('Document', { jobId: sourceQuote.jobId, documentId: sourceQuote.id });
     };
     return (
-      <Banner
-        tone="neutral"
-        icon={FileText}
-        title={`From quote ${sourceQuote.number}`}
-        actions={[{ label: 'View quote', onPress: showQuote }]}
-      />
+      <RowGroup>
+        <ListRow icon={Link} title={`From quote ${sourceQuote.number}`} onPress={showQuote} />
+      </RowGroup>
     );
   }
 
