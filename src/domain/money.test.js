@@ -1,5 +1,5 @@
-import minorUnitDigits from '../../testdata/currency-minor-units.json';
 import { formatMoney, formatMoneyInput, getMinorUnitDigits, parseMoney } from './money';
+import minorUnitDigits from '../../testdata/currency-minor-units.json';
 
 describe('getMinorUnitDigits', () => {
   it.each(Object.entries(minorUnitDigits))('gives %s %d digits', (currency, expected) => {

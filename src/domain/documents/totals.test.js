@@ -1,5 +1,5 @@
-import totalsCases from '../../../testdata/document-totals.json';
 import { calculateLineTotals, calculateTotals } from './totals';
+import totalsCases from '../../../testdata/document-totals.json';
 
 describe('calculateTotals', () => {
   it.each(totalsCases)('$name', ({ lineItems, expected }) => {
