@@ -9,7 +9,7 @@ export function SignInPage() {
     <main className="flex min-h-dvh flex-col items-center justify-center bg-header p-4">
       <div className="w-full max-w-sm">
         <div className="mb-8 px-2 text-white">
-          <Logo size={44} />
+          <Logo size={56} />
           <h1 className="mt-4 text-3xl font-bold tracking-tight">Field Dispatch</h1>
           <p className="mt-1 text-base text-header-muted">Assign the day’s work and watch it happen.</p>
         </div>

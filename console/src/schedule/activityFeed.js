@@ -7,17 +7,17 @@ const STATUS_PHRASES = {
   cancelled: ['cancelled'],
 };
 
-const isSamePhotoRun = (first, second) =>
-  [first, second].every(({ kind }) => kind === 'photo_added') &&
-  first.jobId === second.jobId &&
-  first.actorName === second.actorName;
+function canMerge(first, second) {
+  if (first.kind !== second.kind || first.actorName !== second.actorName) return false;
+  return first.kind === 'job_created' || (first.kind === 'photo_added' && first.jobId === second.jobId);
+}
 
-/** Adds a `count` to each activity, merging consecutive photos of one job by one person. */
+/** Adds a `count` to each activity, merging one person's consecutive new jobs, or photos of one job. */
 export function groupActivities(activities) {
   const groups = [];
   for (const activity of activities) {
     const lastGroup = groups.at(-1);
-    if (lastGroup && isSamePhotoRun(lastGroup, activity)) lastGroup.count += 1;
+    if (lastGroup && canMerge(lastGroup, activity)) lastGroup.count += 1;
     else groups.push({ ...activity, count: 1 });
   }
   return groups;
@@ -33,7 +33,7 @@ export function describeActivity(activity, formatMoney) {
 function getPhrase({ kind, statusFrom, statusTo, count, documentNumber, total, currency }, formatMoney) {
   switch (kind) {
     case 'job_created':
-      return ['created a job for'];
+      return [count === 1 ? 'created a job for' : `created ${count} jobs, the last for`];
     case 'status_changed':
       return statusFrom === 'paused' && statusTo === 'on_site' ? ['resumed'] : STATUS_PHRASES[statusTo];
     case 'photo_added':
@@ -43,6 +43,6 @@ function getPhrase({ kind, statusFrom, statusTo, count, documentNumber, total, c
     case 'change_rejected':
       return ['made a change to', 'that was not applied'];
     default:
-      return ['added a note to'];
+      return ['updated'];
   }
 }

@@ -8,6 +8,12 @@ test('consecutive photos of one job become one item', () => {
   expect(groupActivities(activities).map(({ count }) => count)).toEqual([2, 1, 1]);
 });
 
+test('consecutive new jobs of one person become one item', () => {
+  const activities = ['Rosa', 'Rosa', 'Marco'].map((actorName, jobId) => ({ kind: 'job_created', actorName, jobId }));
+
+  expect(groupActivities(activities).map(({ count }) => count)).toEqual([2, 1]);
+});
+
 test.each([
   [{ kind: 'status_changed', statusFrom: 'en_route', statusTo: 'on_site' }, 'Aisha arrived at Linden Court'],
   [{ kind: 'status_changed', statusFrom: 'paused', statusTo: 'on_site' }, 'Aisha resumed Linden Court'],

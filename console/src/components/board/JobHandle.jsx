@@ -34,7 +34,7 @@ export function JobHandle({ job, isMoving, className, children, ...props }) {
       className={joinClasses(
         'touch-manipulation select-none text-left',
         isMovable && 'cursor-grab',
-        isMoving && 'opacity-40',
+        isMoving && '!bg-transparent !text-muted ring-1 ring-inset ring-outline',
         className,
       )}
       {...listeners}

@@ -1,9 +1,9 @@
-import { Check, Undo2, X } from 'lucide-react';
+import { Check, ChevronDown, Undo2, X } from 'lucide-react';
 import { useState } from 'react';
 
 import { getMissingWork } from '@/domain/completion';
 import { isActiveStatus } from '@/domain/jobStatus';
-import { Banner, ConfirmDialog, Menu } from '@console/components/ui';
+import { Banner, Button, ConfirmDialog, Menu } from '@console/components/ui';
 import { useFieldDefinitions } from '@console/hooks/useFieldDefinitions';
 import { useUpdateJob } from '@console/hooks/useJobMutations';
 
@@ -45,7 +45,16 @@ export function StatusMenu({ job }) {
 
   return (
     <>
-      <Menu label="Change status" variant="surface" size="md" items={items} />
+      <Menu
+        label="Change status"
+        items={items}
+        renderTrigger={(triggerProps) => (
+          <Button variant="surface" {...triggerProps}>
+            Change status
+            <ChevronDown size={16} />
+          </Button>
+        )}
+      />
       {selectedAction && <StatusDialog job={job} action={selectedAction} onClose={() => setSelectedAction(null)} />}
     </>
   );

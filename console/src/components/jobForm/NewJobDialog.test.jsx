@@ -86,6 +86,15 @@ test('refuses a time that the clocks skip', async () => {
   expect(screen.getByText('The clocks skip this time on that day.')).not.toBeNull();
 });
 
+test('refuses a two-digit year', async () => {
+  const { submitForm } = await renderForm();
+  fillInputs({ ...REQUIRED_VALUES, Date: '0027-03-14' });
+
+  await submitForm();
+
+  expect(screen.getByText('Choose a start date and time.')).not.toBeNull();
+});
+
 test('warns that the worker is already booked', async () => {
   await renderForm();
 

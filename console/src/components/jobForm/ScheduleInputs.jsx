@@ -27,7 +27,7 @@ export function ScheduleInputs({ form, job }) {
           label="Start"
           type="time"
           required
-          hint={isInOtherTimeZone ? `${timeZone.split('/').at(-1).replaceAll('_', ' ')} time` : undefined}
+          hint={isInOtherTimeZone ? 'Company time' : undefined}
           {...form.getControlProps('clockTime')}
           error={form.errors.scheduledStart}
         />

@@ -17,9 +17,12 @@ export function createFormValues(job, timeZone) {
   };
 }
 
+// A date input reads a two-digit year as the first century, which the Date constructor moves to the 1900s.
+const isCompleteDay = (day) => isCalendarDate(day) && !day.startsWith('0');
+
 /** Returns the start as an ISO string, or null if it is incomplete or the clocks skip that time. */
-export function parseStart({ day, clockTime }, timeZone) {
-  if (!isCalendarDate(day) || clockTime === '') return null;
+function parseStart({ day, clockTime }, timeZone) {
+  if (!isCompleteDay(day) || clockTime === '') return null;
   const instant = getInstant(day, clockTime, timeZone);
   return getClockTime(instant, timeZone) === clockTime ? new Date(instant).toISOString() : null;
 }
@@ -38,7 +41,7 @@ export function parseFormValues(values, timeZone) {
 /** @returns {Record<string, string>} A message for each invalid job property. */
 export function getFormErrors(values, timeZone) {
   const errors = validateJobDetails(parseFormValues(values, timeZone));
-  const isTimeSkipped = errors.scheduledStart && isCalendarDate(values.day) && values.clockTime !== '';
+  const isTimeSkipped = errors.scheduledStart && isCompleteDay(values.day) && values.clockTime !== '';
   return isTimeSkipped ? { ...errors, scheduledStart: 'The clocks skip this time on that day.' } : errors;
 }
 

@@ -29,7 +29,7 @@ export function TopBar({ connectionState }) {
       <a href="#content" className="sr-only !outline-white focus:not-sr-only">
         Skip to content
       </a>
-      <Link to="/board" className="flex items-center gap-2 rounded text-lg font-bold !outline-white">
+      <Link to="/board" className="flex items-center gap-2.5 rounded text-lg font-bold !outline-white">
         <Logo />
         Field Dispatch
       </Link>

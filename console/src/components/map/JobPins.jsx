@@ -20,7 +20,7 @@ export function JobPins({ jobs }) {
         <JobPin key={job.id} job={job} isSelected={job === selectedJob} onSelect={setSelectedJobId} />
       ))}
       {selectedJob && (
-        <div className="absolute left-3 top-3 flex max-h-[calc(100%-1.5rem)] w-80 max-w-[calc(100%-5rem)] flex-col rounded-card bg-surface p-1.5 shadow-lg">
+        <div className="absolute left-3 top-3 flex max-h-[calc(100%-1.5rem)] w-96 max-w-[calc(100%-5rem)] flex-col rounded-card bg-surface p-1.5 shadow-lg">
           <div className="flex items-center gap-2 pl-2.5">
             <p className="min-w-0 flex-1 truncate text-[13px] text-muted">
               {stackedJobs.length > 1 ? `${formatCount(stackedJobs.length, 'job')} here` : formatAddress(selectedJob)}

@@ -1,6 +1,8 @@
-import { map as createMap } from 'leaflet';
+import { control, map as createMap } from 'leaflet';
 import { createContext, lazy, Suspense, use, useCallback, useState } from 'react';
 import 'leaflet/dist/leaflet.css';
+
+import './map.css';
 
 const BaseLayers = lazy(async () => ({ default: (await import('./BaseLayers')).BaseLayers }));
 
@@ -17,6 +19,9 @@ const MAP_OPTIONS = {
   attributionControl: false,
 };
 
+// These panes are below the basemap's tiles (200), so they show wherever the basemap has none.
+const PANE_Z_INDEXES = { outlines: 100, grid: 125, towns: 150 };
+
 /** Returns the Leaflet map. */
 export function useMap() {
   const map = use(MapContext);
@@ -30,9 +35,8 @@ export function MapCanvas({ children }) {
 
   const attachMap = useCallback((container) => {
     const instance = createMap(container, MAP_OPTIONS);
-    // Both panes are below the basemap's tiles, so they show wherever the basemap has none.
-    instance.createPane('outlines').style.zIndex = '100';
-    instance.createPane('towns').style.zIndex = '150';
+    Object.entries(PANE_Z_INDEXES).forEach(([name, zIndex]) => (instance.createPane(name).style.zIndex = zIndex));
+    control.scale().addTo(instance);
     const resizeObserver = new ResizeObserver(() => instance.invalidateSize());
     resizeObserver.observe(container);
     setMap(instance);
@@ -48,7 +52,7 @@ export function MapCanvas({ children }) {
         ref={attachMap}
         role="group"
         aria-label="Map area. Arrow keys pan, plus and minus zoom."
-        className="!absolute inset-0 z-0 !bg-track !font-sans !-outline-offset-2"
+        className="!absolute inset-0 z-0 !bg-transparent !font-sans !-outline-offset-2"
       />
       {map && (
         <MapContext value={map}>

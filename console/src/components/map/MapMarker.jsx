@@ -9,7 +9,7 @@ export function MapMarker({ lat, lng, zIndexOffset = 0, pane = 'markerPane', chi
   const map = useMap();
   const [container] = useState(() => document.createElement('div'));
   const [marker] = useState(() => {
-    const icon = divIcon({ html: container, className: '', iconSize: [0, 0] });
+    const icon = divIcon({ html: container, className: 'focus-within:!z-[20000] hover:!z-[20000]', iconSize: [0, 0] });
     return createMarker([lat, lng], { icon, pane, keyboard: false, interactive: false });
   });
 

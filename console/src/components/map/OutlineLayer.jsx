@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { geoJSON, layerGroup } from 'leaflet';
+import { geoJSON, gridLayer, layerGroup } from 'leaflet';
 import { useEffect } from 'react';
 import unitedStatesAtlasUrl from 'us-atlas/counties-10m.json?url';
 import worldAtlasUrl from 'world-atlas/countries-50m.json?url';
@@ -12,7 +12,13 @@ import { useMap } from './MapCanvas';
 import { createOutlines } from './outlines';
 
 const LINE_OPTIONS = { pane: 'outlines', interactive: false, weight: 1 };
-const AREA_OPTIONS = { ...LINE_OPTIONS, fillOpacity: 1, className: 'fill-surface stroke-outline/70' };
+const AREA_OPTIONS = { ...LINE_OPTIONS, fillOpacity: 1, className: 'fill-track stroke-outline/70' };
+// Far from any border, the grid is what shows that the map pans and zooms.
+const GRID_OPTIONS = {
+  pane: 'grid',
+  tileSize: 64,
+  className: '[&_.leaflet-tile]:border-l [&_.leaflet-tile]:border-t [&_.leaflet-tile]:border-surface/60',
+};
 const BORDER_OPTIONS = { ...LINE_OPTIONS, className: 'stroke-outline/25' };
 
 export function OutlineLayer() {
@@ -29,7 +35,11 @@ export function OutlineLayer() {
 
   useEffect(() => {
     if (!outlines) return undefined;
-    const layers = layerGroup([geoJSON(outlines.areas, AREA_OPTIONS), geoJSON(outlines.borders, BORDER_OPTIONS)]);
+    const layers = layerGroup([
+      geoJSON(outlines.areas, AREA_OPTIONS),
+      geoJSON(outlines.borders, BORDER_OPTIONS),
+      gridLayer(GRID_OPTIONS),
+    ]);
     layers.addTo(map);
     return () => layers.remove();
   }, [map, outlines]);

@@ -5,7 +5,7 @@ export function EmptyState({ icon: Icon, title, action, children }) {
         <Icon size={22} />
       </span>
       <p className="text-base font-bold">{title}</p>
-      {children && <p className="mt-1 max-w-sm text-muted">{children}</p>}
+      {children && <p className="mt-1 max-w-sm text-balance text-muted">{children}</p>}
       {action && <div className="mt-4">{action}</div>}
     </div>
   );

@@ -1,0 +1,3 @@
+.leaflet-container .leaflet-control-scale-line {
+  @apply border-muted bg-transparent text-primary [text-shadow:none];
+}
