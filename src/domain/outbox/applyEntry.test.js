@@ -59,6 +59,14 @@ describe('job details', () => {
     expect(applyEntry(buildJob({ scheduledStart: '2027-03-15T11:00:00+01:00' }), entry).scheduledStart).toBe(TIME);
   });
 
+  test('are applied if one already has its newValue', () => {
+    const entry = buildDetailsEntry({
+      town: { oldValue: 'Venice', newValue: 'Malibu' },
+      durationMin: { oldValue: 90, newValue: 30 },
+    });
+    expect(applyEntry(buildJob({ town: 'Malibu', durationMin: 90 }), entry).durationMin).toBe(30);
+  });
+
   test('are all skipped if one no longer has its oldValue', () => {
     const job = buildJob({ town: 'Venice', address: '1 Main St' });
     const entry = buildDetailsEntry({

@@ -46,6 +46,8 @@ export function createJob({ recordId, author, payload, createdAt, context }) {
 /** Like the server, applies all of the changes or none. */
 export function updateJob(job, { payload }) {
   const changes = Object.entries(payload.changes);
-  if (!changes.every(([key, { oldValue }]) => isSameDetail(key, job[key], oldValue))) return job;
+  const isApplicable = ([key, { oldValue, newValue }]) =>
+    isSameDetail(key, job[key], oldValue) || isSameDetail(key, job[key], newValue);
+  if (!changes.every(isApplicable)) return job;
   return { ...job, ...Object.fromEntries(changes.map(([key, { newValue }]) => [key, newValue])) };
 }
