@@ -16,6 +16,13 @@ func getSourceQuoteID(document *DocumentRecord, payload api.DocumentPayload) *uu
 	return cmp.Or(payload.SourceQuoteID, document.SourceQuoteID)
 }
 
+// isQuoteUnsynced reports whether the server lacks the issue of a quote. After a restore from backup,
+// one phone can resend an invoice before another has resent its quote.
+func (p *Push) isQuoteUnsynced(job *JobState, quoteID uuid.UUID) bool {
+	quote := p.Documents.Records[quoteID]
+	return quote == nil || (quote.JobID == job.ID && !quote.IsIssued())
+}
+
 // checkSourceQuote returns an error unless invoice may be the one invoice of quoteID.
 func (p *Push) checkSourceQuote(invoice *DocumentRecord, quoteID *uuid.UUID) error {
 	if quoteID == nil || *quoteID == GetOrDefault(invoice.SourceQuoteID, uuid.Max) {

@@ -89,6 +89,9 @@ func (p *Push) saveDraft(job *JobState, entry Entry, payload api.DocumentPayload
 		return err
 	}
 	quoteID := getSourceQuoteID(draft, payload)
+	if quoteID != nil && p.isQuoteUnsynced(job, *quoteID) {
+		quoteID = nil
+	}
 	if err := p.checkSourceQuote(draft, quoteID); err != nil {
 		return err
 	}

@@ -53,11 +53,25 @@ func TestDeletingTheDraftInvoiceReturnsItsQuoteToIssued(t *testing.T) {
 	testsupport.RequireEqual(t, f.getDocument(quote).State, api.DocumentStateIssued)
 }
 
-func TestDraftQuoteCannotBeConverted(t *testing.T) {
+func TestDraftInvoiceThatArrivesBeforeItsQuoteIsStoredUnlinked(t *testing.T) {
 	f := startFixture(t)
 	jobID := f.company.CreateJob(f.worker).ID
-	quote := buildQuote(jobID)
-	f.worker.RequireAccepted(quote.createDraft())
+	draftQuote, missingQuote := buildQuote(jobID), buildQuote(jobID)
+	f.worker.RequireAccepted(draftQuote.createDraft())
 
-	f.worker.RequireRejected(buildInvoice(jobID).with("sourceQuoteId", quote.id).createDraft(), api.RejectionReasonInvalid)
+	for _, quote := range []phoneDocument{draftQuote, missingQuote} {
+		invoice := buildInvoice(jobID).with("sourceQuoteId", quote.id)
+		f.worker.RequireAccepted(invoice.createDraft())
+
+		testsupport.RequireEqual(t, f.getDocument(invoice).SourceQuoteID, nil)
+	}
+}
+
+func TestInvoiceCannotBeConverted(t *testing.T) {
+	f := startFixture(t)
+	jobID := f.company.CreateJob(f.worker).ID
+	invoice := buildInvoice(jobID)
+	f.worker.RequireAccepted(invoice.issueNew(f.formatNumber("I", 1)))
+
+	f.worker.RequireRejected(buildInvoice(jobID).with("sourceQuoteId", invoice.id).createDraft(), api.RejectionReasonInvalid)
 }

@@ -137,7 +137,9 @@ func getDocumentSummaries(ctx context.Context, db querier, orgID uuid.UUID, docu
 }
 
 func getOutstandingTotals(ctx context.Context, db querier, orgID uuid.UUID) ([]api.OutstandingTotal, error) {
-	getTargets := func(total *api.OutstandingTotal) []any { return []any{&total.Currency, &total.Total, &total.InvoiceCount} }
+	getTargets := func(total *api.OutstandingTotal) []any {
+		return []any{&total.Currency, &total.Total, &total.InvoiceCount}
+	}
 	return queryAll(ctx, db, getTargets, `
 		SELECT currency, least(total, $2::bigint)::bigint, invoice_count FROM outstanding_totals
 		WHERE org_id = $1 AND invoice_count > 0 ORDER BY currency`, orgID, int64(math.MaxInt64))
