@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import Big from 'big.js';
-import fc from 'fast-check';
+import { Big } from 'big.js';
+import * as fc from 'fast-check';
 
 import { calculateTotals } from '@/domain/documents/totals';
 import { LIMITS } from '@/domain/limits';

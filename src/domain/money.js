@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { countDecimalPlaces, formatDecimal, parseDecimal } from './numbers';
 

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 const CURRENCY_SIGN = '(?:[A-Z]{0,2}[$¢£¥฿\\u20a0-\\u20bf]|kr\\.?|zł|Kč|Ft|CHF|R)';
 const NUMBER_WITH_SIGNS = new RegExp(`^([-+]?)${CURRENCY_SIGN}?([\\d.,]+)(?:${CURRENCY_SIGN}|%)?$`);

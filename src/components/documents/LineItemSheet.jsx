@@ -18,20 +18,26 @@ const NUMBER_INPUT_PROPS = { inputMode: 'decimal', selectTextOnFocus: true, auto
 export function LineItemSheet({ form, kind, lineItems, reports, locale, onChange, onSave, onRemove, onClose }) {
   const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const [isDiscardVisible, setIsDiscardVisible] = useState(false);
-  const inputRefs = useRef({});
+  const descriptionRef = useRef(null);
+  const quantityRef = useRef(null);
+  const unitPriceRef = useRef(null);
+  const taxRateRef = useRef(null);
   const { lineItem, errors, isValid } = parseLineForm(form, locale);
   const isNew = !lineItems.some(({ id }) => id === form.id);
 
   function saveLine() {
     if (isValid) return onSave(lineItem);
     setAreErrorsVisible(true);
-    inputRefs.current[Object.keys(errors)[0]].focus();
+    const inputRefs = {
+      description: descriptionRef,
+      quantity: quantityRef,
+      unitPriceCents: unitPriceRef,
+      taxRatePct: taxRateRef,
+    };
+    inputRefs[Object.keys(errors)[0]].current.focus();
   }
 
   const getInputProps = (name) => ({
-    ref: (input) => {
-      inputRefs.current[name] = input;
-    },
     value: form[name],
     error: areErrorsVisible ? errors[name] : undefined,
     onChangeText: (text) => onChange({ [name]: text }),
@@ -55,18 +61,26 @@ export function LineItemSheet({ form, kind, lineItems, reports, locale, onChange
       onClose={form.isChanged ? () => setIsDiscardVisible(true) : onClose}
     >
       <TextField
+        ref={descriptionRef}
         label="Description"
         placeholder="Labor, a part or a fee"
         autoFocus={isNew}
         enterKeyHint="next"
         submitBehavior="submit"
-        onSubmitEditing={() => inputRefs.current.quantity.focus()}
+        onSubmitEditing={() => quantityRef.current.focus()}
         {...getInputProps('description')}
       />
       <View className="gap-1">
         <View className="flex-row gap-3">
-          <TextField label="Quantity" className="w-2/5" {...NUMBER_INPUT_PROPS} {...getInputProps('quantity')} />
           <TextField
+            ref={quantityRef}
+            label="Quantity"
+            className="w-2/5"
+            {...NUMBER_INPUT_PROPS}
+            {...getInputProps('quantity')}
+          />
+          <TextField
+            ref={unitPriceRef}
             label="Unit price"
             className="flex-1"
             placeholder={formatMoneyInput(0, locale.currency, locale.decimalSeparator)}
@@ -78,6 +92,7 @@ export function LineItemSheet({ form, kind, lineItems, reports, locale, onChange
         <TimeOnSiteChip reports={reports} locale={locale} onSelect={(quantity) => onChange({ quantity })} />
       </View>
       <TextField
+        ref={taxRateRef}
         label="Tax rate"
         trailing={<Text variant="supporting">%</Text>}
         {...NUMBER_INPUT_PROPS}

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 import { LIMITS } from '../limits';
 import { formatMoney, formatMoneyInput, getMinorUnitDigits, parseMoney } from '../money';

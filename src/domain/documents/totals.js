@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { Big } from 'big.js';
 
 /** @typedef {import('@/services/api/schema').components['schemas']['LineItem']} LineItem */
 
