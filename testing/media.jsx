@@ -1,4 +1,3 @@
-/* global jest */
 import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 

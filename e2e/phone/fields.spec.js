@@ -62,7 +62,7 @@ test('a worker whose edit lost sees both values and can send theirs again', asyn
 
   await company.api.put(`/dispatch/jobs/${job.id}/fields/fault_type`, { value: 'Leak' });
   await phone.goOnline();
-  await expect(page.getByText(/Leak.*No heat/)).toBeVisible();
+  await expect(page.getByText(/Yours was .No heat.; it is now .Leak./)).toBeVisible();
   await getButton(page, 'Use mine').click();
 
   await expect.poll(() => getServerValue(company, job, 'fault_type')).toBe('No heat');
