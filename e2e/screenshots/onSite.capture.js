@@ -93,6 +93,7 @@ test('fields, signature and completion', async ({ server, company, worker, phone
   await getButton(page, 'Accept').click();
 
   await captureAround(page.getByRole('heading', { name: 'Recorded' }), 'job-recorded');
+  await captureAround(page.getByRole('heading', { name: 'Photos', exact: true }), 'job-signature');
   await getButton(page, 'Complete').click();
   await captureScreen(page, 'completion-confirm');
 });
@@ -116,4 +117,14 @@ test('photos', async ({ server, company, worker, phone }) => {
   await captureScreen(page, 'photo-caption');
   await getButton(page, 'Save caption').click();
   await captureScreen(page, 'photo-viewer');
+});
+
+test('photos that are not on the phone', async ({ server, company, worker, phone }) => {
+  const page = await openPreparedJob({ server, company, worker, phone }, 2);
+  await page.evaluate((workerId) => globalThis.preview.files.deleteDirectory(workerId), worker.id);
+  await phone.restart();
+  await openJob(page, { customerName: 'Harbor Dental' });
+  await captureAround(page.getByRole('heading', { name: 'Photos', exact: true }), 'photos-offline');
+  await getButton(page, /^Photo 1,/).click();
+  await captureScreen(page, 'photo-viewer-offline');
 });

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +31,7 @@ function OptionList({ options, selectedOption, onSelect }) {
           autoCorrect={false}
           autoCapitalize="none"
           returnKeyType="search"
+          trailing={<Icon icon={Search} color="muted" size={20} />}
           onChangeText={setQuery}
         />
       )}
@@ -66,6 +68,12 @@ export function PickListControl({ definition, label, isRequired, error, hint, in
     onChange(option);
   }
 
+  const footer = (
+    <View className="flex-row gap-2.5">
+      {input !== '' && <Button label="Clear" variant="secondary" className="flex-1" onPress={() => selectOption('')} />}
+      <Button label="Cancel" variant="secondary" className="flex-1" onPress={() => setIsOpen(false)} />
+    </View>
+  );
   return (
     <>
       <SelectField
@@ -76,12 +84,7 @@ export function PickListControl({ definition, label, isRequired, error, hint, in
         value={input}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet
-        isVisible={isOpen}
-        title={label}
-        footer={input !== '' && <Button label="Clear choice" variant="secondary" onPress={() => selectOption('')} />}
-        onClose={() => setIsOpen(false)}
-      >
+      <Sheet isVisible={isOpen} title={label} footer={footer} onClose={() => setIsOpen(false)}>
         <OptionList options={options} selectedOption={input} onSelect={selectOption} />
       </Sheet>
     </>

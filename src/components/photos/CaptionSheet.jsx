@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -27,10 +28,10 @@ export function CaptionSheet({ jobId, photo, onClose }) {
   }
 
   const footer = (
-    <>
-      <Button label="Save caption" onPress={saveCaption} />
+    <View className="flex-row gap-2.5">
       <Button label="Cancel" variant="secondary" onPress={onClose} />
-    </>
+      <Button label="Save caption" className="flex-1" onPress={saveCaption} />
+    </View>
   );
   return (
     <Sheet isVisible title="Describe this photo" footer={footer} onClose={saveCaption}>
@@ -39,6 +40,8 @@ export function CaptionSheet({ jobId, photo, onClose }) {
         value={text}
         error={lengthError ?? saveError}
         autoFocus
+        multiline
+        submitBehavior="submit"
         returnKeyType="done"
         onChangeText={setText}
         onSubmitEditing={saveCaption}

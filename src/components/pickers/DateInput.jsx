@@ -75,7 +75,7 @@ function ClearLink({ label, onPress }) {
       aria-label={`Clear ${label}`}
       variant="plain"
       size="small"
-      className="-mb-2 -mr-3 -mt-[18px]"
+      className="-my-[13px] -mr-4"
       onPress={onPress}
     />
   );

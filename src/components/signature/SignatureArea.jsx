@@ -22,10 +22,11 @@ export function SignatureArea({ hint, ...padProps }) {
       onLayout={({ nativeEvent: { layout } }) => setCanvasHeight((height) => Math.max(height, layout.height))}
       onTouchEnd={Keyboard.dismiss}
     >
-      <View className="absolute inset-x-0" style={{ height: canvasHeight }}>
+      {/* An app cannot disable Android's back gesture, so the canvas starts 32 dp from the screen's edges. */}
+      <View className="absolute inset-x-4" style={{ height: canvasHeight }}>
         <SignaturePad inkColor={PAPER_COLORS.primary} {...padProps} />
         <View
-          className="absolute inset-x-6 top-[68%] border-t pt-2"
+          className="absolute inset-x-2 top-[68%] border-t pt-2"
           style={{ pointerEvents: 'none', borderColor: PAPER_COLORS.outline }}
         >
           <Text variant="supporting" maxFontSizeMultiplier={1.4} style={{ color: PAPER_COLORS.muted }}>

@@ -103,7 +103,7 @@ export function SignatureForm({ title, job }) {
       <SignatureArea
         ref={padRef}
         strokes={strokes}
-        hint={strokes.length > 0 && !hasInk ? 'A dot isn’t enough. Sign above the line' : 'Sign above the line'}
+        hint={strokes.length > 0 && !hasInk ? "A dot isn't a signature" : 'Sign above the line'}
         onChange={draft.setValues}
       />
       <TextField

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { format } from 'date-fns/format';
 
 import { getFieldValue } from '@/domain/fields';
 
@@ -140,6 +141,25 @@ test('a pick list keeps its value after the office removed that option', async (
   pressButton('Fault type, Blocked flue');
 
   expect(screen.getByRole('radio', { name: 'Blocked flue' })).toBeChecked();
+});
+
+test('a pick list can be cleared', async () => {
+  const form = await renderForm({ values: { fault: 'Leak' } });
+
+  pressButton('Fault type, Leak');
+  pressButton('Clear');
+
+  expect(getFieldValue(await saveForm(form), 'fault')).toBeNull();
+});
+
+test('confirming an empty date picker saves the day that it starts at', async () => {
+  const form = await renderForm();
+
+  pressButton(/^Next service/);
+  const startDate = screen.getByTestId('date-picker').props.value;
+  pressButton('Done');
+
+  expect(getFieldValue(await saveForm(form), 'next_service')).toBe(format(startDate, 'yyyy-MM-dd'));
 });
 
 test('a date can be cleared', async () => {
