@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useAccount } from '@/contexts/SessionContext';
 
@@ -6,5 +7,6 @@ import { useAccount } from '@/contexts/SessionContext';
 export function useSyncNow() {
   const { sync } = useAccount();
   const { mutateAsync, isPending } = useMutation({ mutationFn: () => sync.syncNow() });
-  return { syncNow: mutateAsync, isRefreshing: isPending };
+  const syncNow = useCallback(() => mutateAsync(), [mutateAsync]);
+  return { syncNow, isRefreshing: isPending };
 }

@@ -1,6 +1,6 @@
 import { IN_LIST, toListParameter } from './sql';
 
-/** Stores the unsaved input of forms as JSON. A draft saved with a `jobId` is deleted when that job leaves the phone. */
+/** Stores the unsaved input of forms as JSON. A draft saved with a `jobId` is deleted when that job leaves or is cancelled. */
 export function createDraftStore(database) {
   return {
     async get(key) {

@@ -109,6 +109,17 @@ describe('an expired session', () => {
     expect(phone.account.sync.getStatus().pendingCount).toBe(2);
   });
 
+  test('is noticed although it expired during the first download', async () => {
+    const phone = await createTestServices({ isSignedIn: false });
+    phone.api.failNext('pullChanges', 401);
+    phone.api.failNext('refreshSession', 401);
+    await phone.services.session.signIn(phone.credentials);
+
+    await phone.waitForSync();
+
+    expect(getState(phone).isExpired).toBe(true);
+  });
+
   test('sends its pending work after the password is entered', async () => {
     const { phone, jobId } = await expireSession();
 
@@ -156,11 +167,14 @@ describe('sign-out', () => {
     expect(await phone.account.drafts.get('newJob')).toEqual({ customerName: 'Ada' });
   });
 
-  test('does not count the form of a job that has left the phone', async () => {
+  test.each([
+    ['reassigned', { assigneeId: null }],
+    ['cancelled', { status: 'cancelled' }],
+  ])('does not count the form of a job that was %s', async (name, changes) => {
     const { phone, jobId } = await createPhoneWithJob();
     await phone.account.drafts.save('report', { note: 'Half' }, jobId);
 
-    phone.api.removeJob(jobId);
+    phone.api.updateJob(jobId, changes);
     await phone.waitForSync();
 
     expect(await phone.services.session.countUnsavedWork()).toEqual({ pendingCount: 0, draftCount: 0 });

@@ -26,15 +26,14 @@ export function createTokenManager({ api, secureStore, workerId, onExpire }) {
     const json = await secureStore.getItem(storageKey).catch((error) => {
       throw new ApiError('credentials_unavailable', { message: error.message });
     });
-    if (tokens !== undefined) return;
-    tokens = JSON.parse(json);
-    if (!tokens) onExpire();
+    if (tokens === undefined) tokens = JSON.parse(json);
   }
 
   async function getAccessToken() {
     await loadTokens();
-    if (!tokens) throw new ApiError('session_expired');
-    return tokens.accessToken;
+    if (tokens) return tokens.accessToken;
+    onExpire();
+    throw new ApiError('session_expired');
   }
 
   // The reply is ignored if the worker signed in or out while the request was in flight.
@@ -45,9 +44,7 @@ export function createTokenManager({ api, secureStore, workerId, onExpire }) {
       if (tokens === staleTokens) await replaceTokens({ accessToken, refreshToken });
     } catch (error) {
       if (!isProblem(error, 401)) throw error;
-      if (tokens !== staleTokens) return;
-      onExpire();
-      await replaceTokens(null);
+      if (tokens === staleTokens) await replaceTokens(null);
     }
   }
 

@@ -29,7 +29,7 @@ async function runPasses(context) {
 
 /**
  * Runs one sync at a time (push, then pull) and, beside it, one upload loop. It has no timers: `syncTriggers.js` decides
- * when it runs. `lastSyncTime` persists the time of the last successful sync.
+ * when it runs. `lastSyncTime` persists when the last pull finished.
  */
 export async function createSyncEngine({ lastSyncTime, ...dependencies }) {
   const { store, clock, connectivity } = dependencies;
@@ -61,11 +61,9 @@ export async function createSyncEngine({ lastSyncTime, ...dependencies }) {
       await store.write(clearRetryDelays);
     }
     const hasPushed = await runPasses(context);
-    if (hasPushed) {
-      const lastSyncAt = clock.createTimestamp();
-      await lastSyncTime.save(lastSyncAt);
-      status.update({ lastSyncAt });
-    }
+    const lastSyncAt = clock.createTimestamp();
+    await lastSyncTime.save(lastSyncAt);
+    status.update({ lastSyncAt });
     return hasPushed;
   }
 
