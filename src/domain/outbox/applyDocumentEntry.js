@@ -25,13 +25,18 @@ function buildDocument(entry, draft) {
   };
 }
 
+// After a restore, the snapshot can hold the quote as a draft.
+function setQuoteState(documents, quoteId, state) {
+  return findRecord(documents, quoteId)?.state === 'draft' ? documents : patchRecord(documents, quoteId, { state });
+}
+
 export function saveDocument(job, entry) {
   const current = findRecord(job.documents, entry.recordId);
   if (current && current.state !== 'draft') return job;
 
   const document = buildDocument(entry, current);
   const documents = current ? patchRecord(job.documents, document.id, document) : [...job.documents, document];
-  return { ...job, documents: patchRecord(documents, document.sourceQuoteId, { state: 'converted' }) };
+  return { ...job, documents: setQuoteState(documents, document.sourceQuoteId, 'converted') };
 }
 
 /** Deleting the only invoice of a converted quote returns that quote to `issued`. */
@@ -41,5 +46,5 @@ export function deleteDocument(job, entry) {
 
   const documents = removeRecord(job.documents, draft.id);
   if (documents.some((document) => document.sourceQuoteId === draft.sourceQuoteId)) return { ...job, documents };
-  return { ...job, documents: patchRecord(documents, draft.sourceQuoteId, { state: 'issued' }) };
+  return { ...job, documents: setQuoteState(documents, draft.sourceQuoteId, 'issued') };
 }

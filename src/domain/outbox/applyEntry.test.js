@@ -96,6 +96,11 @@ describe('a document', () => {
     expect(documents.map(({ state }) => state)).toEqual(['converted', 'draft']);
   });
 
+  test('does not convert a quote that is still a draft', () => {
+    const job = buildJob({ documents: [{ ...quote, state: 'draft' }] });
+    expect(applyEntry(job, buildDocumentEntry({ sourceQuoteId: quote.id })).documents[0].state).toBe('draft');
+  });
+
   test('returns its source quote to issued when deleted', () => {
     const invoice = buildDocument({ sourceQuoteId: quote.id });
     const job = buildJob({ documents: [{ ...quote, state: 'converted' }, invoice] });
