@@ -3,27 +3,48 @@ import { isActiveStatus } from './jobStatus';
 const MILLISECONDS_PER_MINUTE = 60_000;
 const SEARCHED_PROPERTIES = ['number', 'customerName', 'address', 'town', 'postcode', 'contactPhone', 'description'];
 
-// The current job is the first one that is under way, then the next one due, then one that waits to be resumed.
-const CURRENT_JOB_RULES = [
-  { status: 'on_site', mustBeDue: false },
-  { status: 'en_route', mustBeDue: false },
-  { status: 'assigned', mustBeDue: true },
-  { status: 'paused', mustBeDue: true },
-];
+// The current job is one that is under way, else the next one due, else one that waits to be resumed.
+const CURRENT_JOB_RANKS = { on_site: 0, en_route: 1, assigned: 2, paused: 3 };
+
+const FILTER_PREDICATES = {
+  active: (row) => row.isActive,
+  completedToday: (row, today) => row.completedDay === today,
+  all: () => true,
+};
+
+// Keyed by the job object, which is replaced when the job changes. A write therefore parses one job's dates, not all.
+const rowCache = new WeakMap();
 
 /** Returns the timestamp of local midnight on the day of `value`. */
 export const getDayStart = (value) => new Date(value).setHours(0, 0, 0, 0);
 
-const getStartTime = (job) => Date.parse(job.scheduledStart);
-const getEndTime = (job) => getStartTime(job) + job.durationMin * MILLISECONDS_PER_MINUTE;
-const isDueBy = (job, today) => getDayStart(job.scheduledStart) <= today;
-const compareByStart = (first, second) => getStartTime(first) - getStartTime(second) || (first.id < second.id ? -1 : 1);
+function createRow(job, today) {
+  const startTime = Date.parse(job.scheduledStart);
+  const endTime = startTime + job.durationMin * MILLISECONDS_PER_MINUTE;
+  const startDay = getDayStart(startTime);
+  const isActive = isActiveStatus(job.status);
+  const carriedOverKey = endTime > today ? today : 'overdue';
+  const sectionKey = isActive && startDay < today ? carriedOverKey : startDay;
+  return {
+    job,
+    today,
+    startTime,
+    isActive,
+    isDue: isActive && startDay <= today,
+    isUnderWay: job.status === 'on_site' || job.status === 'en_route',
+    completedDay: job.status === 'completed' ? getDayStart(job.completedAt) : null,
+    searchText: null,
+    item: { type: 'job', id: job.id, job, sectionKey, endTime, isUnderOwnDay: sectionKey === startDay },
+  };
+}
 
-const FILTER_PREDICATES = {
-  active: (job) => isActiveStatus(job.status),
-  completedToday: (job, today) => job.status === 'completed' && getDayStart(job.completedAt) === today,
-  all: () => true,
-};
+function getRow(job, today) {
+  const cachedRow = rowCache.get(job);
+  if (cachedRow?.today === today) return cachedRow;
+  const row = createRow(job, today);
+  rowCache.set(job, row);
+  return row;
+}
 
 const normalizeText = (text) =>
   text
@@ -31,39 +52,42 @@ const normalizeText = (text) =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
 
-// Keyed by row identity, which changes when the job does.
-const searchTextCache = new WeakMap();
-
-function getSearchText(job) {
-  if (!searchTextCache.has(job)) {
-    const phoneDigits = job.contactPhone?.replace(/\D/g, '');
-    searchTextCache.set(job, normalizeText([...SEARCHED_PROPERTIES.map((key) => job[key]), phoneDigits].join(' ')));
-  }
-  return searchTextCache.get(job);
+function containsWord(row, word) {
+  const { job } = row;
+  row.searchText ??= normalizeText(
+    [...SEARCHED_PROPERTIES.map((key) => job[key]), job.contactPhone?.replace(/\D/g, '')].join(' '),
+  );
+  return row.searchText.includes(word);
 }
 
-/** Returns the jobs that pass `filter` and contain every word of `query`, by scheduled start. */
-export function selectJobs(jobs, { filter, query, today }) {
+const compareByStart = (first, second) => first.startTime - second.startTime || (first.job.id < second.job.id ? -1 : 1);
+
+function selectRows(rows, { filter, query, today }) {
+  const passesFilter = FILTER_PREDICATES[filter];
   const words = normalizeText(query).split(/\s+/).filter(Boolean);
-  return jobs
-    .filter((job) => FILTER_PREDICATES[filter](job, today) && words.every((word) => getSearchText(job).includes(word)))
+  return rows
+    .filter((row) => passesFilter(row, today) && words.every((word) => containsWord(row, word)))
     .sort(compareByStart);
 }
 
-/** Returns `overdue`, or the start of the day under which the job is listed. */
-function getSectionKey(job, today) {
-  const scheduledDay = getDayStart(job.scheduledStart);
-  if (!isActiveStatus(job.status) || scheduledDay >= today) return scheduledDay;
-  return getEndTime(job) > today ? today : 'overdue';
+const compareAsCurrent = (first, second) =>
+  CURRENT_JOB_RANKS[first.job.status] - CURRENT_JOB_RANKS[second.job.status] || compareByStart(first, second);
+
+function findCurrentRow(rows) {
+  const candidates = rows.filter((row) => row.isDue || row.isUnderWay);
+  return candidates.reduce((best, row) => (compareAsCurrent(row, best) < 0 ? row : best), candidates[0]);
 }
 
-/** Groups sorted jobs into `{ key, jobs }`: overdue, then today and later days, then past days from the newest. */
-export function groupJobsByDay(sortedJobs, today) {
+/** Groups sorted rows into `{ key, items }`: overdue, then today and later days, then past days from the newest. */
+function groupByDay(sortedRows, today) {
   const sectionsByKey = new Map();
-  for (const job of sortedJobs) {
-    const key = getSectionKey(job, today);
-    if (!sectionsByKey.has(key)) sectionsByKey.set(key, { key, jobs: [] });
-    sectionsByKey.get(key).jobs.push(job);
+  let section;
+  for (const { item } of sortedRows) {
+    if (section?.key !== item.sectionKey) {
+      section = sectionsByKey.get(item.sectionKey) ?? { key: item.sectionKey, items: [] };
+      sectionsByKey.set(section.key, section);
+    }
+    section.items.push(item);
   }
   const sections = [...sectionsByKey.values()];
   return [
@@ -73,19 +97,40 @@ export function groupJobsByDay(sortedJobs, today) {
   ];
 }
 
-/** Returns the job whose next action Job List offers, or undefined. */
-export function findCurrentJob(jobs, today) {
-  const activeJobs = selectJobs(jobs, { filter: 'active', query: '', today });
-  return CURRENT_JOB_RULES.map(({ status, mustBeDue }) =>
-    activeJobs.find((job) => job.status === status && (!mustBeDue || isDueBy(job, today))),
-  ).find(Boolean);
+function flattenSections(sections) {
+  const listItems = [];
+  for (const { key, items } of sections) {
+    listItems.push({ type: 'section', id: `section-${key}`, sectionKey: key, jobCount: items.length }, ...items);
+  }
+  return listItems;
 }
 
-export function countJobsLeftToday(jobs, today) {
-  return jobs.filter((job) => isActiveStatus(job.status) && isDueBy(job, today)).length;
+/**
+ * Computes all that Job List shows from the job index.
+ *
+ * @param {object[]} jobs
+ * @param {{ filter: 'active' | 'completedToday' | 'all', query: string, today: number }} options A job must contain
+ *   every word of `query`. `today` is a result of getDayStart.
+ * @returns {{ items: object[], currentJobId: string | undefined, jobsLeftCount: number }} `items` has a `section` item
+ *   before each day's `job` items. A `sectionKey` is `overdue` or the start of a day.
+ */
+export function buildJobList(jobs, options) {
+  const { today } = options;
+  const rows = jobs.map((job) => getRow(job, today));
+  return {
+    items: flattenSections(groupByDay(selectRows(rows, options), today)),
+    currentJobId: findCurrentRow(rows)?.job.id,
+    jobsLeftCount: rows.filter((row) => row.isDue).length,
+  };
+}
+
+/** Returns the jobs that buildJobList would list for the same options, by scheduled start. */
+export function selectJobs(jobs, { filter, query, today = getDayStart(Date.now()) }) {
+  const rows = jobs.map((job) => getRow(job, today));
+  return selectRows(rows, { filter, query, today }).map((row) => row.job);
 }
 
 /** A job is late when its scheduled window has ended and the worker has not arrived. */
-export function isJobLate(job, now) {
-  return (job.status === 'assigned' || job.status === 'en_route') && getEndTime(job) < now;
+export function isJobLate({ job, endTime }, now) {
+  return (job.status === 'assigned' || job.status === 'en_route') && endTime < now;
 }

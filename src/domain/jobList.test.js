@@ -1,4 +1,4 @@
-import { countJobsLeftToday, findCurrentJob, getDayStart, groupJobsByDay, isJobLate, selectJobs } from './jobList';
+import { buildJobList, getDayStart, isJobLate } from './jobList';
 
 const createTime = (day, hour) => new Date(2027, 0, day, hour).toISOString();
 const getDay = (day) => getDayStart(createTime(day, 12));
@@ -14,9 +14,11 @@ const createJob = (id, day, hour, overrides) => ({
   ...overrides,
 });
 
-const selectIds = (jobs, filter, query = '') => selectJobs(jobs, { filter, query, today }).map((job) => job.id);
+const buildList = (jobs, options) => buildJobList(jobs, { filter: 'all', query: '', today, ...options });
+const listItems = (type, ...args) => buildList(...args).items.filter((item) => item.type === type);
+const selectIds = (jobs, filter, query = '') => listItems('job', jobs, { filter, query }).map((item) => item.id);
 
-describe('selectJobs', () => {
+describe('filters and search', () => {
   const jobs = [
     createJob('afternoon', 12, 14),
     createJob('morning', 12, 9, { status: 'paused' }),
@@ -48,8 +50,8 @@ describe('selectJobs', () => {
   });
 });
 
-describe('groupJobsByDay', () => {
-  const listSectionKeys = (jobs) => groupJobsByDay(jobs, today).map((section) => section.key);
+describe('sections', () => {
+  const listSectionKeys = (...args) => listItems('section', ...args).map((item) => item.sectionKey);
 
   test('overdue jobs come first, then coming days, then past days from the newest', () => {
     const jobs = [
@@ -62,24 +64,30 @@ describe('groupJobsByDay', () => {
     expect(listSectionKeys(jobs)).toEqual(['overdue', today, getDay(13), getDay(10), getDay(8)]);
   });
 
+  test('an unchanged job becomes overdue on the next day', () => {
+    const jobs = [createJob('a', 12, 9)];
+    expect(listSectionKeys(jobs)).toEqual([today]);
+    expect(listSectionKeys(jobs, { today: getDay(13) })).toEqual(['overdue']);
+  });
+
   test('a job whose window runs past midnight is under today', () => {
     expect(listSectionKeys([createJob('night', 11, 23, { durationMin: 120 })])).toEqual([today]);
   });
 });
 
-describe('findCurrentJob', () => {
-  test('prefers a job under way to an earlier one', () => {
+describe('the current job', () => {
+  test('is a job under way rather than an earlier one', () => {
     const jobs = [createJob('first', 12, 8), createJob('started', 12, 14, { status: 'en_route' })];
-    expect(findCurrentJob(jobs, today).id).toBe('started');
+    expect(buildList(jobs).currentJobId).toBe('started');
   });
 
-  test('prefers the next job due to a paused one', () => {
+  test('is the next job due rather than a paused one', () => {
     const jobs = [createJob('paused', 12, 8, { status: 'paused' }), createJob('next', 12, 14)];
-    expect(findCurrentJob(jobs, today).id).toBe('next');
+    expect(buildList(jobs).currentJobId).toBe('next');
   });
 
-  test("does not offer tomorrow's job", () => {
-    expect(findCurrentJob([createJob('tomorrow', 13, 8)], today)).toBeUndefined();
+  test("is never tomorrow's job", () => {
+    expect(buildList([createJob('tomorrow', 13, 8)]).currentJobId).toBeUndefined();
   });
 });
 
@@ -90,7 +98,7 @@ test('the jobs left today include overdue ones', () => {
     createJob('c', 13, 9),
     createJob('d', 12, 9, { status: 'completed' }),
   ];
-  expect(countJobsLeftToday(jobs, today)).toBe(2);
+  expect(buildList(jobs).jobsLeftCount).toBe(2);
 });
 
 test.each([
@@ -98,5 +106,6 @@ test.each([
   ['assigned', 10, false],
   ['on_site', 8, false],
 ])('at 10:30, a job that is %s and started at %d:00 is late: %p', (status, hour, isLateExpected) => {
-  expect(isJobLate(createJob('a', 12, hour, { status }), new Date(2027, 0, 12, 10, 30))).toBe(isLateExpected);
+  const [item] = listItems('job', [createJob('a', 12, hour, { status })]);
+  expect(isJobLate(item, new Date(2027, 0, 12, 10, 30))).toBe(isLateExpected);
 });

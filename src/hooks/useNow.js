@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { useAdapters } from '@/contexts/ServicesContext';
 
@@ -7,10 +7,10 @@ const TICK_INTERVAL_MS = 30_000;
 /** Returns the phone's time. It also updates on return to the foreground, because timers stop in the background. */
 export function useNow() {
   const { appState } = useAdapters();
-  const [now, setNow] = useState(() => new Date());
+  const [timestamp, setTimestamp] = useState(() => Date.now());
 
   useEffect(() => {
-    const updateNow = () => setNow(new Date());
+    const updateNow = () => setTimestamp(Date.now());
     const intervalId = setInterval(updateNow, TICK_INTERVAL_MS);
     const unsubscribe = appState.subscribe(updateNow);
     return () => {
@@ -19,5 +19,5 @@ export function useNow() {
     };
   }, [appState]);
 
-  return now;
+  return useMemo(() => new Date(timestamp), [timestamp]);
 }

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { getDayStart, isJobLate } from '@/domain/jobList';
+import { isJobLate } from '@/domain/jobList';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useThemeColors } from '@/hooks/useThemeColors';
 import { formatCount } from '@/utils/wording';
@@ -29,7 +29,7 @@ function DayLabel({ sectionKey, jobCount, now }) {
   );
 }
 
-/** Lists `items` from useJobListItems under `header`, or shows `emptyState`. Both can be pulled to refresh. */
+/** Lists `items` from useJobList under `header`, or shows `emptyState`. Both can be pulled to refresh. */
 export function JobList({ items, currentJobId, now, header, emptyState, isRefreshing, onRefresh, ...cardHandlers }) {
   const colors = useThemeColors();
   const { formatDay, formatTimeWindow } = useFormatters();
@@ -38,14 +38,13 @@ export function JobList({ items, currentJobId, now, header, emptyState, isRefres
 
   function renderItem({ item }) {
     if (item.type === 'section') return <DayLabel sectionKey={item.sectionKey} jobCount={item.jobCount} now={now} />;
-    const { job, sectionKey } = item;
+    const { job, isUnderOwnDay } = item;
     const timeWindow = formatTimeWindow(job.scheduledStart, job.durationMin);
-    const isUnderOwnDay = getDayStart(job.scheduledStart) === sectionKey;
     return (
       <JobCard
         job={job}
         schedule={isUnderOwnDay ? timeWindow : `${formatDay(job.scheduledStart, now)}, ${timeWindow}`}
-        isLate={isUnderOwnDay && isJobLate(job, now)}
+        isLate={isUnderOwnDay && isJobLate(item, now)}
         isCurrent={job.id === currentJobId}
         {...cardHandlers}
       />

@@ -8,7 +8,7 @@ import { JobListEmptyState } from '@/components/jobList/JobListEmptyState';
 import { JobListHeader } from '@/components/jobList/JobListHeader';
 import { SyncBanner } from '@/components/jobList/SyncBanner';
 import { isBlank } from '@/domain/text';
-import { useJobListItems } from '@/hooks/useJobListItems';
+import { useJobList } from '@/hooks/useJobList';
 import { useNow } from '@/hooks/useNow';
 import { useSyncNow } from '@/hooks/useSyncNow';
 
@@ -18,7 +18,7 @@ export function JobListScreen({ navigation }) {
   const [query, setQuery] = useState(null);
   const [completingJobId, setCompletingJobId] = useState(null);
   const deferredQuery = useDeferredValue(query ?? '');
-  const list = useJobListItems({ filter, query: deferredQuery, now });
+  const list = useJobList({ filter, query: deferredQuery, now });
   const { syncNow, isRefreshing } = useSyncNow();
   const openJob = useCallback((jobId) => navigation.navigate('JobDetail', { jobId }), [navigation]);
 
