@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns/addHours';
+
 import { expect, test } from '../support/fixtures';
 import { arriveOnSite, FAULT_TYPE_FIELD, getButton, openJob } from '../support/onSite';
 
@@ -50,20 +52,38 @@ test('a job is filled in and completed offline, and the office gets both', async
   expect(await getServerValue(company, job, 'fault_type')).toBe('No heat');
 });
 
-test('a worker whose edit lost sees both values and can send theirs again', async ({ company, worker, phone }) => {
-  const { page } = phone;
+/** The worker selects "No heat" offline, the dispatcher then sets "Leak", and the phone reconnects. */
+async function editBeforeDispatcher({ company, worker, phone }) {
   const job = await createJobWithField({ company, worker }, FAULT_TYPE_FIELD);
   await phone.signIn(worker);
   await phone.goOffline();
-  await openJob(page, job);
-  await getButton(page, /^Job fields/).click();
-  await selectFaultType(page, 'No heat');
-  await expect(page.getByText('1 of 1 filled in')).toBeVisible();
+  await openJob(phone.page, job);
+  await getButton(phone.page, /^Job fields/).click();
+  await selectFaultType(phone.page, 'No heat');
+  await expect(phone.page.getByText('1 of 1 filled in')).toBeVisible();
 
   await company.api.put(`/dispatch/jobs/${job.id}/fields/fault_type`, { value: 'Leak' });
   await phone.goOnline();
-  await expect(page.getByText(/Yours was .No heat.; it is now .Leak./)).toBeVisible();
-  await getButton(page, 'Use mine').click();
+  return job;
+}
+
+test("a phone that is two hours fast loses to the dispatcher's later edit, and shows both values", async ({
+  company,
+  worker,
+  phone,
+}) => {
+  await phone.page.clock.setSystemTime(addHours(new Date(), 2));
+
+  const job = await editBeforeDispatcher({ company, worker, phone });
+
+  await expect(phone.page.getByText(/“No heat”/).filter({ hasText: '“Leak”' })).toBeVisible();
+  expect(await getServerValue(company, job, 'fault_type')).toBe('Leak');
+});
+
+test('a worker whose edit lost can send it again', async ({ company, worker, phone }) => {
+  const job = await editBeforeDispatcher({ company, worker, phone });
+
+  await getButton(phone.page, 'Use mine').click();
 
   await expect.poll(() => getServerValue(company, job, 'fault_type')).toBe('No heat');
 });
