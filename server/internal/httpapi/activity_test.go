@@ -46,3 +46,26 @@ func TestActivityKeepsTheLatest50AndIncludesWorkOnAnOldJob(t *testing.T) {
 	testsupport.RequireEqual(t, activities[0].Kind, api.ActivityKindNoteAdded)
 	testsupport.RequireEqual(t, activities[0].Note, new("Ring first"))
 }
+
+func TestActivityListsEveryKindOfWorkFromAPhone(t *testing.T) {
+	f := startFixture(t)
+	job := f.company.CreateJob(f.worker)
+	uploadPhotos(t, f.worker, job.ID, 1)
+	buildSignatureUpload(t, job.ID).requireSignature(f.worker)
+	f.worker.RequireAccepted(buildQuote(job.ID).createDraft(), buildInvoice(job.ID).issueNew(f.formatNumber("I", 1)))
+	f.worker.RequireRejected(testsupport.BuildStatusEntry(job.ID, api.JobStatusEnRoute, api.JobStatusOnSite, time.Now()),
+		api.RejectionReasonStatusConflict)
+
+	testsupport.RequireEqual(t, f.listActivity(), []api.Activity{
+		{Kind: api.ActivityKindChangeRejected, ActorName: "Wes Worker"},
+		{
+			Kind: api.ActivityKindDocumentIssued, ActorName: "Wes Worker",
+			DocumentNumber: new(f.formatNumber("I", 1)), Total: new(int64(9900)), Currency: new("USD"),
+		},
+		{Kind: api.ActivityKindSignatureAdded, ActorName: "Wes Worker", SignerName: new("Sam Lee")},
+		{Kind: api.ActivityKindPhotoAdded, ActorName: "Wes Worker"},
+		{Kind: api.ActivityKindJobCreated, ActorName: "Dana Dispatcher"},
+	},
+		cmpopts.IgnoreFields(api.Activity{}, "ID", "JobID", "JobNumber", "CustomerName", "OccurredAt"),
+		cmpopts.SortSlices(func(first, second api.Activity) bool { return first.Kind < second.Kind }))
+}

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"context"
 	"io"
+	"time"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
@@ -36,21 +37,20 @@ func (s *Server) readJobFile(ctx context.Context, request api.ImportJobsRequestO
 	if err != nil {
 		return jobcsv.File{}, err
 	}
-	orgID := getActor(ctx).OrgID
-	country, err := s.store.GetCountry(ctx, orgID)
+	organization, err := s.store.GetOrganization(ctx, getActor(ctx).OrgID)
 	if err != nil {
 		return jobcsv.File{}, err
 	}
-	location, err := s.store.GetTimeZone(ctx, orgID)
+	location, err := time.LoadLocation(organization.TimeZone)
 	if err != nil {
 		return jobcsv.File{}, err
 	}
-	members, err := s.store.ListTeamMembers(ctx, orgID)
+	members, err := s.store.ListTeamMembers(ctx, organization.ID)
 	if err != nil {
 		return jobcsv.File{}, err
 	}
 	dateOrder := jobcsv.DateOrder(domain.GetOrDefault(request.Params.DateOrder, ""))
-	options := jobcsv.Options{Location: location, Country: country, DateOrder: dateOrder}
+	options := jobcsv.Options{Location: location, Country: organization.Country, DateOrder: dateOrder}
 	for _, member := range members {
 		options.Workers = append(options.Workers, member.Worker)
 	}

@@ -127,3 +127,12 @@ func TestImportOfAnExportFindsOnlyDuplicates(t *testing.T) {
 
 	requireImportCounts(t, f.importJobFile("", string(exported.Body)), 0, 2)
 }
+
+func TestImportTakesCoordinatesFromThePostcodeTable(t *testing.T) {
+	f := startPostcodeFixture(t, "US")
+	expected := lookUpPostcode(f.dispatcher, "10115")
+
+	f.importJobFile("", "Customer,Address,Start,ZIP\nAsh,1 Main St,2027-03-15 09:00,10115")
+
+	testsupport.RequireEqual(t, f.listJobs("").Jobs[0].Lat, &expected.Lat)
+}

@@ -27,6 +27,7 @@ const (
 	PropertyNotes          Property = "notes"
 	PropertyDate           Property = "date"
 	PropertyScheduledStart Property = "scheduledStart"
+	PropertyEndDate        Property = "endDate"
 	PropertyScheduledEnd   Property = "scheduledEnd"
 	PropertyDurationMin    Property = "durationMin"
 	PropertyAssignee       Property = "assignee"
@@ -53,6 +54,7 @@ var headerAliases = map[Property]string{
 	PropertyDate:         "scheduleddate startdate jobdate appointmentdate visitdate servicedate date day",
 	PropertyScheduledStart: "scheduledstart startdatetime starttime start startsat scheduledat scheduledfor " +
 		"scheduledtime scheduled datetime dateandtime appointmenttime appointment arrivaltime time when",
+	PropertyEndDate:      "enddate finishdate",
 	PropertyScheduledEnd: "scheduledend enddatetime endtime end endsat finishtime finish",
 	PropertyDurationMin: "durationmin durationmins durationminutes durationinminutes durationhours durationhrs " +
 		"durationhr durationh durationinhours duration estimatedduration estduration estimatedhours length " +

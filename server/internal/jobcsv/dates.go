@@ -144,7 +144,7 @@ func (d dateParts) resolveDate(order DateOrder) (time.Time, bool) {
 func inferDateOrder(source table) (order DateOrder, ambiguousCell string) {
 	isImplied := map[DateOrder]bool{}
 	for current := range source.readDataRecords() {
-		for _, property := range []Property{PropertyDate, PropertyScheduledStart, PropertyScheduledEnd} {
+		for _, property := range []Property{PropertyDate, PropertyScheduledStart, PropertyEndDate, PropertyScheduledEnd} {
 			cell := source.layout.getCell(current.cells, property)
 			if date, _ := cutDate(cell); date != nil {
 				isImplied[date.getImpliedOrder()] = true

@@ -27,6 +27,7 @@ var (
 		PropertyDescription:    PropertyNotes,
 		PropertyDate:           PropertyScheduledStart,
 		PropertyScheduledStart: PropertyDate,
+		PropertyScheduledEnd:   PropertyEndDate,
 		PropertyDurationMin:    PropertyScheduledEnd,
 	}
 )
@@ -89,9 +90,12 @@ func (p *rowParser) validateDetails(details api.JobDetails) {
 		return
 	}
 	for _, fieldError := range invalid.Fields {
-		if property := Property(fieldError.Field); property == PropertyDurationMin {
+		switch property := Property(fieldError.Field); property {
+		case PropertyDurationMin:
 			p.addError(property, "A job lasts from 1 minute to %d days.", domain.MaxJobDurationMin/minutesPerDay)
-		} else {
+		case PropertyLat, PropertyLng:
+			p.addError(property, "Give both a latitude (-90 to 90) and a longitude (-180 to 180), or neither.")
+		default:
 			p.addError(property, "This cell %s.", fieldError.Message)
 		}
 	}

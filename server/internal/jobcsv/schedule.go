@@ -37,6 +37,14 @@ func (p *rowParser) parseScheduleCell(property Property) (scheduleCell, bool) {
 	return parsed, true
 }
 
+// parseScheduleCells combines a date column with a time column, either of which may hold both.
+func (p *rowParser) parseScheduleCells(dateProperty, timeProperty Property) (scheduleCell, bool) {
+	dateCell, isDateValid := p.parseScheduleCell(dateProperty)
+	timeCell, isTimeValid := p.parseScheduleCell(timeProperty)
+	combined := scheduleCell{date: cmp.Or(timeCell.date, dateCell.date), time: cmp.Or(timeCell.time, dateCell.time)}
+	return combined, isDateValid && isTimeValid
+}
+
 func (p *rowParser) describeOrder(parts dateParts) string {
 	switch impliedOrder := parts.getImpliedOrder(); {
 	case impliedOrder == MonthFirst && p.options.DateOrder == DayFirst:
@@ -50,20 +58,15 @@ func (p *rowParser) describeOrder(parts dateParts) string {
 
 // parseSchedule returns false after it has added an error.
 func (p *rowParser) parseSchedule() (start time.Time, durationMin int, isValid bool) {
-	dateCell, isDateValid := p.parseScheduleCell(PropertyDate)
-	startCell, isStartValid := p.parseScheduleCell(PropertyScheduledStart)
-	if !isDateValid || !isStartValid {
-		return start, 0, false
-	}
-	date, clock := cmp.Or(startCell.date, dateCell.date), cmp.Or(startCell.time, dateCell.time)
-	switch {
-	case date == nil:
+	switch cell, isParsed := p.parseScheduleCells(PropertyDate, PropertyScheduledStart); {
+	case !isParsed:
+	case cell.date == nil:
 		p.addError(PropertyDate, "The date is missing. Write it as 2027-03-15.")
-	case clock == nil:
+	case cell.time == nil:
 		p.addError(PropertyScheduledStart, "The start time is missing. Write it as 14:30 or 2:30 PM.")
 	default:
-		if start, isValid = p.resolveTime(PropertyScheduledStart, *date, *clock); isValid {
-			durationMin, isValid = p.parseDurationMin(*date, start)
+		if start, isValid = p.resolveTime(PropertyScheduledStart, *cell.date, *cell.time); isValid {
+			durationMin, isValid = p.parseDurationMin(*cell.date, start)
 		}
 	}
 	return start, durationMin, isValid
@@ -90,10 +93,10 @@ func (p *rowParser) parseDurationMin(startDate, start time.Time) (int, bool) {
 }
 
 func (p *rowParser) parseMinutesUntilEnd(startDate, start time.Time) (int, bool) {
-	if p.getCell(PropertyScheduledEnd) == "" {
+	if p.getCell(PropertyScheduledEnd) == "" && p.getCell(PropertyEndDate) == "" {
 		return defaultDurationMin, true
 	}
-	endCell, isValid := p.parseScheduleCell(PropertyScheduledEnd)
+	endCell, isValid := p.parseScheduleCells(PropertyEndDate, PropertyScheduledEnd)
 	if !isValid {
 		return 0, false
 	}

@@ -110,6 +110,14 @@ func TestReadAcceptsDurationSpellings(t *testing.T) {
 	}
 }
 
+func TestReadCombinesAnEndDateWithAnEndTime(t *testing.T) {
+	t.Parallel()
+	row := readOnlyRow(t, "Customer,Address,Start date,Start time,End date,End time\nA,B,2027-03-15,9:00,2027-03-16,10:00")
+	if row.Details.DurationMin != 25*60 {
+		t.Errorf("durationMin = %d, expected 25 hours", row.Details.DurationMin)
+	}
+}
+
 func TestReadRejectsADurationThatItCouldMisread(t *testing.T) {
 	t.Parallel()
 	for header, cells := range map[string][]string{

@@ -15,8 +15,3 @@ func (s *Store) GetTimeZone(ctx context.Context, orgID uuid.UUID) (*time.Locatio
 	}
 	return time.LoadLocation(name)
 }
-
-// GetCountry returns an organization's ISO 3166-1 alpha-2 code.
-func (s *Store) GetCountry(ctx context.Context, orgID uuid.UUID) (string, error) {
-	return queryOne(ctx, s.pool, getValueTarget[string], `SELECT country FROM organizations WHERE id = $1`, orgID)
-}

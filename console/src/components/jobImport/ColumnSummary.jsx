@@ -18,6 +18,7 @@ const PROPERTY_LABELS = {
   notes: 'Description',
   date: 'Date',
   scheduledStart: 'Start',
+  endDate: 'End date',
   scheduledEnd: 'End',
   durationMin: 'Duration',
   assignee: 'Worker',
