@@ -21,6 +21,16 @@ test('a search narrows the list and survives a reload', async ({ company, consol
   await expect(getFilter(page, 'Search')).toHaveValue('cafe ol');
 });
 
+test('the caret stays in place while the search text is corrected', async ({ consolePage: page }) => {
+  await page.goto('/jobs?q=hr');
+  await getFilter(page, 'Search').press('End');
+  await getFilter(page, 'Search').press('ArrowLeft');
+
+  await page.keyboard.type('arbo');
+
+  await expect(getFilter(page, 'Search')).toHaveValue('harbor');
+});
+
 test('worker, status and date filters combine', async ({ company, worker, consolePage: page }) => {
   const assigned = { assigneeId: worker.id, scheduledStart: '2027-03-15T17:00:00Z' };
   await company.createJob({ ...assigned, customerName: 'Matching' });

@@ -1,9 +1,11 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { useSingleFlightMutation } from './useSingleFlightMutation';
 
 /** A mutation that stays pending until the queries under `invalidatedKey` are reloaded, then calls `onSuccess`. */
 export function useApiMutation({ invalidatedKey, onSuccess, ...options }) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSingleFlightMutation({
     ...options,
     onSuccess: async (response, variables) => {
       await queryClient.invalidateQueries({ queryKey: invalidatedKey });

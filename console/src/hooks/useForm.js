@@ -26,15 +26,23 @@ export function useForm({ savedValues, parseValues, mutation }) {
     setHasSubmitted(false);
   }
 
+  // An edit that was made while the request was in flight stays.
+  function clearSubmittedEdits() {
+    setEdits((latestEdits) =>
+      Object.fromEntries(Object.entries(latestEdits).filter(([name, value]) => value !== values[name])),
+    );
+    setHasSubmitted(false);
+  }
+
   function submitForm() {
     setHasSubmitted(true);
-    if (!Object.values(errors).some(Boolean)) mutation.mutate({ body, changedNames }, { onSuccess: resetForm });
+    if (!Object.values(errors).some(Boolean))
+      mutation.mutate({ body, changedNames }, { onSuccess: clearSubmittedEdits });
   }
 
   return {
     values,
     body,
-    setValue,
     resetForm,
     getInputProps: (name) => ({
       value: values[name],

@@ -19,15 +19,21 @@ function FileChoice({ jobImport }) {
   );
 }
 
-function ImportConfirmation({ result: { newCount, duplicateCount } }) {
+function ImportConfirmation({ jobImport: { result, resetImport } }) {
+  const { newCount, duplicateCount } = result;
+  const actions = (
+    <div className="flex flex-wrap justify-center gap-2">
+      <Button variant="secondary" onClick={resetImport}>
+        Import another file
+      </Button>
+      <Button to="/jobs">View jobs</Button>
+    </div>
+  );
+
   return (
     <Card isFlush>
       <div role="status">
-        <EmptyState
-          icon={CircleCheck}
-          title={`${formatCount(newCount, 'job')} imported`}
-          action={<Button to="/jobs">View jobs</Button>}
-        >
+        <EmptyState icon={CircleCheck} title={`${formatCount(newCount, 'job')} imported`} action={actions}>
           Assigned jobs are on their way to the workers’ phones.
           {duplicateCount > 0 && ` ${formatCount(duplicateCount, 'duplicate')} skipped.`}
         </EmptyState>
@@ -39,9 +45,9 @@ function ImportConfirmation({ result: { newCount, duplicateCount } }) {
 export function JobImportPage() {
   const jobImport = useJobImport();
   const { file, result, isImporting } = jobImport;
-  const canImport = result && !result.isImported && result.errorCount === 0 && result.newCount > 0;
+  const canImport = result?.errorCount === 0 && result.newCount > 0;
 
-  const actions = file && (
+  const actions = file && !result?.isImported && (
     <>
       <Button variant="surface" disabled={isImporting} onClick={jobImport.resetImport}>
         Choose another file
@@ -62,7 +68,8 @@ export function JobImportPage() {
       actions={actions}
     >
       {!file && <FileChoice jobImport={jobImport} />}
-      {file && (result?.isImported ? <ImportConfirmation result={result} /> : <ImportReview jobImport={jobImport} />)}
+      {file &&
+        (result?.isImported ? <ImportConfirmation jobImport={jobImport} /> : <ImportReview jobImport={jobImport} />)}
     </Page>
   );
 }

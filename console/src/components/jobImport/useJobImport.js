@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { apiClient } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
+import { useSingleFlightMutation } from '@console/hooks/useSingleFlightMutation';
 
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 const IMPORT_TIMEOUT_MS = 300_000;
@@ -29,7 +30,7 @@ export function useJobImport() {
   const queryClient = useQueryClient();
   const [fileError, setFileError] = useState(null);
   const preview = useMutation({ mutationFn: (upload) => sendFile(upload, true) });
-  const commit = useMutation({
+  const commit = useSingleFlightMutation({
     mutationFn: (upload) => sendFile(upload, false),
     onSuccess: () =>
       [queryKeys.jobLists, queryKeys.boards].forEach((queryKey) => queryClient.invalidateQueries({ queryKey })),

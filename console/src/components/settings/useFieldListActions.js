@@ -9,7 +9,7 @@ async function saveChanges(changes) {
 
 /** Archives, restores and reorders fields. `activeFields` is in form order. */
 export function useFieldListActions(activeFields) {
-  const { mutate, isPending } = useApiMutation({
+  const { mutate } = useApiMutation({
     mutationFn: saveChanges,
     invalidatedKey: queryKeys.fieldDefinitions,
     onError: showErrorToast,
@@ -22,7 +22,6 @@ export function useFieldListActions(activeFields) {
 
   // Renumbers instead of swapping, since a restored field can have the position of another.
   function moveField(field, offset) {
-    if (isPending) return;
     const reorderedFields = activeFields.filter(({ id }) => id !== field.id);
     reorderedFields.splice(activeFields.indexOf(field) + offset, 0, field);
     mutate(reorderedFields.flatMap(({ id, position }, index) => (position === index ? [] : { id, position: index })));

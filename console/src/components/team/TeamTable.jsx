@@ -11,7 +11,7 @@ function NameCell({ account }) {
   return (
     <div className="flex items-center gap-3">
       <Avatar name={account.displayName} />
-      <CellText isStrong detail={account.username}>
+      <CellText isStrong detail={account.username !== account.displayName && account.username}>
         {account.displayName}
       </CellText>
       {isSelf && <Pill>You</Pill>}
