@@ -72,6 +72,7 @@ func Start(ctx context.Context, options Options) (*App, error) {
 	}
 	taskRunner, err := tasks.NewRunner(tasks.Options{
 		Store:         database,
+		Files:         options.Services.Files,
 		Mail:          options.Services.Mail,
 		Logger:        options.Logger,
 		PingRetention: time.Duration(options.Config.PingRetentionDays) * 24 * time.Hour,

@@ -1,4 +1,4 @@
-// Package filestore stores the image files of photos and signatures.
+// Package filestore stores the image files of photos and signatures, and the receipts of sent emails.
 package filestore
 
 import (

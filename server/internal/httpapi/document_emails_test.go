@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"context"
 	"errors"
+	"io"
 	"net/http"
 	"sync"
 	"testing"
@@ -14,7 +15,7 @@ import (
 	"fielddispatch/internal/testsupport"
 )
 
-var errRelayDown = errors.New("connection refused")
+var errServiceDown = errors.New("connection refused")
 
 // fakeSender records the recipients of delivered messages, and fails while failure is set.
 type fakeSender struct {
@@ -51,9 +52,20 @@ type emailFixture struct {
 	invoice phoneDocument
 }
 
-func startEmailFixture(t *testing.T, failure error) emailFixture {
+// unreachableFiles is a file store that is down.
+type unreachableFiles struct{}
+
+func (unreachableFiles) Put(context.Context, string, string, io.ReadSeeker) error {
+	return errServiceDown
+}
+
+func (unreachableFiles) Get(context.Context, string) (io.ReadCloser, error) {
+	return nil, errServiceDown
+}
+
+func startEmailFixture(t *testing.T, failure error, configure ...func(options *app.Options)) emailFixture {
 	sender := &fakeSender{failure: failure}
-	f := startFixture(t, func(options *app.Options) { options.Services.Mail = sender })
+	f := startFixture(t, append(configure, func(options *app.Options) { options.Services.Mail = sender })...)
 	job := f.company.CreateJob(f.worker, testsupport.Object{"contactEmail": "contact@example.com"})
 	return emailFixture{fixture: f, t: t, sender: sender, invoice: buildInvoice(job.ID)}
 }
@@ -99,7 +111,7 @@ func TestResentIssueEntryGivesOneInvoiceOneNumberAndOneEmail(t *testing.T) {
 }
 
 func TestEmailStaysQueuedThroughAnOutageAndThenReachesThePhoneAsSent(t *testing.T) {
-	f := startEmailFixture(t, errRelayDown)
+	f := startEmailFixture(t, errServiceDown)
 	f.worker.RequireAccepted(f.issueTo("sam@example.com"))
 	f.skipToAttempt(300)
 	testsupport.WaitUntil(t, "attempt 300 has failed", func() bool {
@@ -115,8 +127,44 @@ func TestEmailStaysQueuedThroughAnOutageAndThenReachesThePhoneAsSent(t *testing.
 	testsupport.RequireEqual(t, *f.worker.Pull(page.Cursor).Jobs[0].Documents[0].EmailState, api.EmailStateSent)
 }
 
+func TestEntryResentAfterARestoreSendsNoSecondEmail(t *testing.T) {
+	f := startEmailFixture(t, nil)
+	entry := f.issueTo("sam@example.com")
+	f.worker.RequireAccepted(entry)
+	f.waitForEmailState(api.EmailStateSent)
+	f.server.Exec(`DELETE FROM documents; DELETE FROM outbox_results`)
+
+	f.worker.RequireAccepted(entry)
+
+	f.waitForEmailState(api.EmailStateSent)
+	testsupport.RequireEqual(t, f.countTasks("true"), 2)
+	testsupport.RequireEqual(t, f.sender.getRecipients(), []string{"sam@example.com"})
+}
+
+func TestTaskThatARestoreQueuesAgainSendsNoSecondEmail(t *testing.T) {
+	f := startEmailFixture(t, nil)
+	f.worker.RequireAccepted(f.issueTo("sam@example.com"))
+	testsupport.WaitUntil(t, "the task is completed", func() bool { return f.countTasks(`state = 'completed'`) == 1 })
+
+	f.server.Exec(`
+		UPDATE documents SET email_state = 'queued';
+		UPDATE river_job SET state = 'available', finalized_at = NULL WHERE kind = 'document_email'`)
+
+	f.waitForEmailState(api.EmailStateSent)
+	testsupport.RequireEqual(t, f.sender.getRecipients(), []string{"sam@example.com"})
+}
+
+func TestEmailIsSentWhileFileStorageIsDown(t *testing.T) {
+	f := startEmailFixture(t, nil, func(options *app.Options) { options.Services.Files = unreachableFiles{} })
+
+	f.worker.RequireAccepted(f.issueTo("sam@example.com"))
+
+	f.waitForEmailState(api.EmailStateSent)
+	testsupport.RequireEqual(t, f.sender.getRecipients(), []string{"sam@example.com"})
+}
+
 func TestEmailFailsAfterTheLastAttempt(t *testing.T) {
-	f := startEmailFixture(t, errRelayDown)
+	f := startEmailFixture(t, errServiceDown)
 	f.worker.RequireAccepted(f.issueTo("sam@example.com"))
 
 	f.skipToAttempt(450)

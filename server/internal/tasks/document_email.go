@@ -24,9 +24,10 @@ const (
 
 type documentEmailWorker struct {
 	river.WorkerDefaults[store.DocumentEmailTask]
-	store  *store.Store
-	sender mail.Sender
-	logger *slog.Logger
+	store    *store.Store
+	sender   mail.Sender
+	receipts emailReceipts
+	logger   *slog.Logger
 }
 
 // NextRetry doubles the delay up to maxRetryDelay, so an email leaves soon after even a long outage.
@@ -45,8 +46,12 @@ func (w *documentEmailWorker) Work(ctx context.Context, task *river.Job[store.Do
 	if err != nil || isFinished {
 		return err
 	}
+	if w.receipts.hasReceipt(ctx, email) {
+		return w.recordState(ctx, email, api.EmailStateSent)
+	}
 	err = w.sendDocument(ctx, document, email)
 	if err == nil {
+		w.receipts.saveReceipt(ctx, email)
 		return w.recordState(ctx, email, api.EmailStateSent)
 	}
 	isFinal := errors.Is(err, mail.ErrUndeliverable) || task.Attempt >= maxSendAttempts
@@ -70,7 +75,7 @@ func (w *documentEmailWorker) sendDocument(ctx context.Context, document api.Doc
 	return w.sender.Send(ctx, message)
 }
 
-// recordState waits for the database until the task times out, because retrying the task would send a second copy.
+// recordState waits for the database until the task times out, because retrying the task could send a second copy.
 func (w *documentEmailWorker) recordState(ctx context.Context, email domain.DocumentEmail, state api.EmailState) error {
 	for {
 		err := w.store.RecordEmailState(ctx, email, state)

@@ -11,6 +11,7 @@ import (
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 
+	"fielddispatch/internal/filestore"
 	"fielddispatch/internal/mail"
 	"fielddispatch/internal/store"
 )
@@ -27,6 +28,7 @@ const (
 // Options are a Runner's dependencies.
 type Options struct {
 	Store *store.Store
+	Files filestore.Store
 	// Mail is nil if the server sends no email.
 	Mail   mail.Sender
 	Logger *slog.Logger
@@ -50,7 +52,12 @@ func NewRunner(options Options) (*Runner, error) {
 		RescueStuckJobsAfter: rescueDelay,
 		SoftStopTimeout:      softStopTimeout,
 	}
-	river.AddWorker(config.Workers, &documentEmailWorker{store: options.Store, sender: options.Mail, logger: options.Logger})
+	river.AddWorker(config.Workers, &documentEmailWorker{
+		store:    options.Store,
+		sender:   options.Mail,
+		receipts: emailReceipts{files: options.Files, logger: options.Logger},
+		logger:   options.Logger,
+	})
 	registerLocationCleanup(config, options)
 	if options.Mail != nil {
 		config.Queues[store.EmailQueue] = river.QueueConfig{MaxWorkers: emailConcurrency}
