@@ -82,6 +82,7 @@ test('job detail and progress report', async ({ phone, company, worker }) => {
   await captureOnceVisible(page, 'Contact', 'job-detail');
 
   await travelAndArrive(page);
+  await expect.poll(async () => (await company.getJob(job.id)).status).toBe('on_site');
   await phone.goOffline();
   await getButton(page, 'Report').click();
   await getButton(page, 'Save report').click();
@@ -102,7 +103,7 @@ test('job detail and progress report', async ({ phone, company, worker }) => {
   await phone.goOnline();
   await page.getByText(job.description).scrollIntoViewIfNeeded();
   await page.getByRole('heading', { name: 'Harbor Dental' }).scrollIntoViewIfNeeded();
-  await captureOnceVisible(page, 'was not applied', 'job-detail-completed');
+  await captureOnceVisible(page, 'This job is read-only', 'job-detail-completed');
 });
 
 test('lost field edit', async ({ phone, company, worker }) => {

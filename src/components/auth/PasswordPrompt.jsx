@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -18,10 +19,10 @@ function PasswordSheet({ onClose }) {
       subtitle={`Sign in again as ${worker.username} to keep syncing. Your jobs and unsent changes are safe on this phone.`}
       onClose={onClose}
       footer={
-        <>
-          <Button label="Sign in" isLoading={isSubmitting} onPress={submit} />
-          <Button label="Not now" variant="secondary" onPress={onClose} />
-        </>
+        <View className="flex-row gap-2.5">
+          <Button label="Not now" variant="secondary" onPress={onClose} className="flex-1" />
+          <Button label="Sign in" isLoading={isSubmitting} onPress={submit} className="flex-1" />
+        </View>
       }
     >
       <PasswordField onSubmitEditing={submit} {...getInputProps('password')} />

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Navigation from 'lucide-react-native/icons/navigation';
 import Play from 'lucide-react-native/icons/play';
+import Truck from 'lucide-react-native/icons/truck';
 import { useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -10,7 +10,7 @@ import { useChangeStatus } from '@/hooks/useChangeStatus';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showErrorToast } from '@/utils/toast';
 
-const ICONS_BY_STATUS = { assigned: Navigation, en_route: MapPin, on_site: Check, paused: Play };
+const ICONS_BY_STATUS = { assigned: Truck, en_route: MapPin, on_site: Check, paused: Play };
 
 // The next step takes this button's position, so the second half of a double tap would trigger it.
 const COOLDOWN_MS = 600;

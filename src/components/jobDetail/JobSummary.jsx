@@ -12,6 +12,11 @@ import { joinDetails } from '@/utils/wording';
 
 import { StatusSteps } from './StatusSteps';
 
+function getTitleVariant(customerName) {
+  if (customerName.length > 48) return 'subheading';
+  return customerName.length > 20 ? 'heading' : 'title';
+}
+
 export function JobSummary({ job }) {
   const navigation = useNavigation();
   const now = useNow();
@@ -22,26 +27,33 @@ export function JobSummary({ job }) {
   const minutesOnSite = calculateMinutesOnSite(job.reports, clock.now());
 
   return (
-    <View className="gap-4 bg-header px-4 pb-4 pt-1">
+    <View className="gap-4 bg-header px-4 pb-4">
       {/* Fills the gap that opens above the header when iOS bounces the scroll view. */}
       <View className="absolute bottom-full left-0 right-0 h-[600px] bg-header" />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
-          <Text role="heading" variant={job.customerName.length > 24 ? 'heading' : 'title'} color="onHeader" selectable>
+      <View>
+        <View className="min-h-12 flex-row items-center gap-3">
+          <Text
+            role="heading"
+            variant={getTitleVariant(job.customerName)}
+            color="onHeader"
+            selectable
+            className="flex-1"
+          >
             {job.customerName}
           </Text>
-          <Text variant="supporting" color="headerMuted">
-            {joinDetails(schedule, minutesOnSite !== null && `on site ${formatDuration(minutesOnSite)}`)}
-          </Text>
+          {job.isActive && (
+            <IconButton
+              icon={Pencil}
+              label="Edit details"
+              variant="header"
+              onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
+              className="self-start"
+            />
+          )}
         </View>
-        {job.isActive && (
-          <IconButton
-            icon={Pencil}
-            label="Edit details"
-            variant="header"
-            onPress={() => navigation.navigate('JobForm', { jobId: job.id })}
-          />
-        )}
+        <Text variant="supporting" color="headerMuted">
+          {joinDetails(schedule, minutesOnSite > 0 && `on site ${formatDuration(minutesOnSite)}`)}
+        </Text>
       </View>
       {job.status !== 'cancelled' && <StatusSteps status={job.status} />}
     </View>

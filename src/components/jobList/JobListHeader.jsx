@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { joinDetails } from '@/utils/wording';
 
@@ -19,9 +20,19 @@ export function JobListHeader({ now, jobsLeftCount, filter, query, onFilterChang
   const { lastSyncAt } = useSyncStatus();
   const syncAge = lastSyncAt && `synced ${formatTimeAgo(lastSyncAt, now)}`;
   const subtitle = joinDetails(formatWeekday(now), jobsLeftCount > 0 ? `${jobsLeftCount} left today` : syncAge);
+  const isCompact = useIsCompact();
+  const searchButton = query === null && (
+    <IconButton icon={Search} label="Search" variant="header" onPress={() => onQueryChange('')} />
+  );
+  const accessory = (
+    <>
+      {isCompact && searchButton}
+      <ShiftToggle />
+    </>
+  );
 
   return (
-    <TabHeader title="Jobs" subtitle={subtitle} accessory={<ShiftToggle />}>
+    <TabHeader title="Jobs" subtitle={subtitle} accessory={accessory}>
       {query !== null && <JobSearchField query={query} onChange={onQueryChange} onClose={() => onQueryChange(null)} />}
       <View className="flex-row items-center gap-1">
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
@@ -37,9 +48,7 @@ export function JobListHeader({ now, jobsLeftCount, filter, query, onFilterChang
             ))}
           </View>
         </ScrollView>
-        {query === null && (
-          <IconButton icon={Search} label="Search" variant="header" onPress={() => onQueryChange('')} />
-        )}
+        {!isCompact && searchButton}
       </View>
     </TabHeader>
   );

@@ -1,6 +1,8 @@
+import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { Footer } from './Footer';
@@ -21,11 +23,14 @@ export function FormScreen({
   footer,
   background = 'surface',
   draft,
-  scrollRef,
+  scrollRef: callerScrollRef,
   children,
   ...scrollProps
 }) {
   const bottomInset = useBottomInset();
+  const ownScrollRef = useRef(null);
+  const scrollRef = callerScrollRef ?? ownScrollRef;
+  const viewportHandlers = useFocusedInputScroll(scrollRef);
   const isReady = draft?.isLoaded ?? true;
   return (
     <View className={`flex-1 ${BACKGROUND_CLASSES[background]}`}>
@@ -36,6 +41,7 @@ export function FormScreen({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow gap-4 p-4"
+          {...viewportHandlers}
           {...scrollProps}
         >
           {isReady && children}

@@ -29,9 +29,7 @@ export function SignInScreen() {
           contentContainerClassName="grow"
           onLayout={() => scrollRef.current.scrollToEnd({ animated: false })}
         >
-          <View className="grow justify-center py-8">
-            <BrandMark />
-          </View>
+          <BrandMark />
           <View className="gap-4 rounded-t-sheet bg-surface px-6 pt-7" style={{ paddingBottom: insets.bottom + 20 }}>
             <Text role="heading" variant="heading">
               Sign in
@@ -55,7 +53,7 @@ export function SignInScreen() {
               className="mt-1"
             />
             <Text variant="supporting" className="text-center">
-              No account or password? Ask your dispatcher.
+              No account? Ask your dispatcher.
             </Text>
           </View>
         </ScrollView>

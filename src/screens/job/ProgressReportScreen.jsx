@@ -19,6 +19,7 @@ import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showSuccessToast } from '@/utils/toast';
 
 const TITLE = 'Progress report';
+const COUNTER_THRESHOLD = 800;
 const INITIAL_VALUES = { note: '', statusTo: null, reason: null };
 
 function useReportForm(job) {
@@ -56,6 +57,7 @@ function useReportForm(job) {
 function ReportForm({ job }) {
   const { draft, report, offeredTransition, noteError, saveError, saveReport } = useReportForm(job);
   const statusTo = report.transition?.statusTo ?? null;
+  const noteLength = countCodePoints(report.note.trim());
   const footer = (
     <>
       <ErrorLine message={saveError} />
@@ -88,7 +90,7 @@ function ReportForm({ job }) {
         label="Note"
         isRequired={statusTo !== 'paused'}
         placeholder={statusTo === 'paused' ? 'Add detail, or write your own reason' : 'What should the office know?'}
-        counter={`${countCodePoints(report.note.trim())} / ${getNoteLimit(report)}`}
+        counter={noteLength >= COUNTER_THRESHOLD && `${noteLength} / ${getNoteLimit(report)}`}
         value={report.note}
         error={noteError}
         onChangeText={(note) => draft.setValue('note', note)}

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, TextInput } from 'react-native';
+
+import { Button } from './Button';
+import { FormScreen } from './FormScreen';
+import { renderScreen } from '../../../testing/render';
+
+const SCREEN_FRAME = { x: 0, y: 0, width: 390, height: 844 };
+const KEYBOARD_EVENT = { endCoordinates: { screenY: 544, height: 300 } };
+
+const Subject = () => <FormScreen title="Form" footer={<Button label="Save" />} />;
+
+const fireLayout = (element, layout) =>
+  act(async () => fireEvent(element, 'layout', { persist() {}, nativeEvent: { layout } }));
+
+const showKeyboard = () =>
+  act(async () => {
+    if (Platform.OS === 'ios') DeviceEventEmitter.emit('keyboardWillShow', KEYBOARD_EVENT);
+    DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT);
+  });
+
+test('the footer moves above the keyboard', async () => {
+  await renderScreen(Subject);
+  const [container] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  await fireLayout(container, SCREEN_FRAME);
+
+  await showKeyboard();
+
+  expect(container).toHaveStyle({ paddingBottom: 300 });
+  expect(container).toContainElement(screen.getByRole('button', { name: 'Save' }));
+});
+
+test('an input that the keyboard covers is scrolled into view', async () => {
+  await renderScreen(Subject);
+  const scrollView = screen.UNSAFE_getByType(ScrollView);
+  scrollView.instance.getInnerViewRef.mockReturnValue({});
+  const input = { measureLayout: (content, onMeasured) => onMeasured(0, 500, 358, 128) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue(input);
+  await fireLayout(scrollView, { ...SCREEN_FRAME, height: 360 });
+
+  await showKeyboard();
+
+  expect(scrollView.instance.scrollTo).toHaveBeenCalledWith({ y: 308 });
+});
