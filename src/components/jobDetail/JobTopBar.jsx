@@ -22,7 +22,12 @@ export function JobTopBar({ job, isSummaryHidden }) {
       <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-4">
         <IconButton icon={ChevronLeft} label="Back" variant="plainHeader" onPress={goBack} />
         <Text numberOfLines={1} className="flex-1 pr-2" {...titleProps} />
-        {job && <StatusPill status={job.status} />}
+        {job && (
+          // The Completed pill has the header's own color, so it needs an outline here.
+          <View className={job.status === 'completed' ? 'rounded-full border border-outline' : ''}>
+            <StatusPill status={job.status} />
+          </View>
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,3 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -6,26 +5,20 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useFailedEntries } from '@/hooks/useFailedEntries';
-import { joinDetails } from '@/utils/wording';
+
+import { SyncButton } from './SyncButton';
 
 export function FailedSection() {
   const { failedEntries, retryEntries, discardEntry } = useFailedEntries();
   if (failedEntries.length === 0) return null;
 
   function renderRow({ id, title, jobLabel, reason, canDiscard }) {
-    const description = joinDetails(title, jobLabel);
-    const action = canDiscard
-      ? { label: 'Discard', variant: 'secondary', onPress: () => discardEntry(id) }
-      : { label: 'Retry', onPress: retryEntries };
-    return (
-      <ListRow
-        key={id}
-        icon={CloudAlert}
-        title={description}
-        subtitle={reason}
-        actions={<Button size="small" accessibilityHint={description} {...action} />}
-      />
+    const action = canDiscard ? (
+      <Button label="Discard" variant="secondary" size="small" onPress={() => discardEntry(id)} />
+    ) : (
+      <SyncButton label="Retry" onSync={retryEntries} />
     );
+    return <ListRow key={id} title={`${title}\n${jobLabel}`} subtitle={reason} actions={action} />;
   }
 
   return (

@@ -5,7 +5,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 
 import { PasswordPrompt } from '@/components/auth/PasswordPrompt';
-import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -14,8 +13,9 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useNow } from '@/hooks/useNow';
 import { useSyncNow } from '@/hooks/useSyncNow';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { showErrorToast } from '@/utils/toast';
 import { formatCount } from '@/utils/wording';
+
+import { SyncButton } from './SyncButton';
 
 const renderSignInRow = (openPrompt) => (
   <ListRow
@@ -32,12 +32,8 @@ export function SyncSection() {
   const { isExpired } = useSession();
   const { formatRecentTime } = useFormatters();
   const { isOnline, pendingCount, lastSyncAt } = useSyncStatus();
-  const { syncNow, isRefreshing } = useSyncNow();
+  const { syncNow } = useSyncNow();
   const onlineIcon = pendingCount > 0 ? RefreshCw : CloudCheck;
-
-  async function syncAndReportFailure() {
-    if (!(await syncNow())) showErrorToast("Couldn't sync. Your work is safe on this phone.");
-  }
 
   return (
     <View>
@@ -49,17 +45,7 @@ export function SyncSection() {
           icon={isOnline ? onlineIcon : CloudOff}
           title={pendingCount > 0 ? `${formatCount(pendingCount, 'change')} waiting` : 'Everything is sent'}
           subtitle={lastSyncAt ? `Last synced ${formatRecentTime(lastSyncAt, now)}` : 'Not synced yet'}
-          actions={
-            !isExpired && (
-              <Button
-                label="Sync now"
-                variant="secondary"
-                size="small"
-                isLoading={isRefreshing}
-                onPress={syncAndReportFailure}
-              />
-            )
-          }
+          actions={!isExpired && <SyncButton label="Sync now" variant="secondary" onSync={syncNow} />}
         />
         {isExpired && <PasswordPrompt renderTrigger={renderSignInRow} />}
       </RowGroup>

@@ -1,7 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, TextInput } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
+import { Footer } from './Footer';
+import { FormHeader } from './FormHeader';
 import { FormScreen } from './FormScreen';
 import { renderScreen } from '../../../testing/render';
 
@@ -19,9 +22,22 @@ const showKeyboard = () =>
     DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT);
   });
 
+const findContainer = (component) => screen.UNSAFE_getByType(component).findAllByType('View')[0];
+
+test('the header and the footer clear the safe areas', async () => {
+  await renderScreen(() => (
+    <SafeAreaInsetsContext value={{ top: 59, bottom: 34, left: 0, right: 0 }}>
+      <Subject />
+    </SafeAreaInsetsContext>
+  ));
+
+  expect(findContainer(FormHeader)).toHaveStyle({ paddingTop: 59 });
+  expect(findContainer(Footer)).toHaveStyle({ paddingBottom: 46 });
+});
+
 test('the footer moves above the keyboard', async () => {
   await renderScreen(Subject);
-  const [container] = screen.UNSAFE_getByType(KeyboardAvoidingView).findAllByType('View');
+  const container = findContainer(KeyboardAvoidingView);
   await fireLayout(container, SCREEN_FRAME);
 
   await showKeyboard();

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
-import { AccessibilityInfo, RefreshControl } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, RefreshControl } from 'react-native';
 
 import * as statusPillModule from '@/components/ui/StatusPill';
 
@@ -93,6 +93,18 @@ describe('filters and search', () => {
     fireEvent.press(screen.getByRole('radio', { name: filterLabel }));
 
     await waitFor(() => expect(listCustomers().sort()).toEqual(expectedCustomers));
+  });
+
+  test("Android's back button closes the search", async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    await renderJobList();
+    const subscribeSpy = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Search');
+    const [, handleBackPress] = subscribeSpy.mock.lastCall;
+
+    await act(async () => handleBackPress());
+
+    expect(screen.queryByLabelText('Search jobs')).not.toBeOnTheScreen();
   });
 
   test('a search with no active match offers to search all jobs', async () => {
