@@ -79,6 +79,14 @@ func TestAnInvalidParameterIsNamed(t *testing.T) {
 	f.worker.Get("/sync?failedCount=many").RequireInvalidField("failedCount")
 }
 
+func TestAMalformedIDInABodyIsNamed(t *testing.T) {
+	f := startFixture(t)
+
+	response := f.dispatcher.Post("/dispatch/jobs", testsupport.BuildJobDetails(testsupport.Object{"assigneeId": "maya"}))
+
+	response.RequireInvalidField("assigneeId")
+}
+
 func TestUnknownRoutesAndMethodsGetProblemDetails(t *testing.T) {
 	f := startFixture(t)
 

@@ -7,6 +7,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
+	"github.com/google/uuid"
 
 	"fielddispatch"
 )
@@ -33,6 +34,8 @@ type operation struct {
 }
 
 var loadOperations = sync.OnceValues(func() (map[routeKey]*operation, error) {
+	// The validator ignores this format by default, and the decoder's error would not name the property.
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
 	document, err := openapi3.NewLoader().LoadFromData(fielddispatch.OpenAPIDocument)
 	if err != nil {
 		return nil, fmt.Errorf("load openapi.yaml: %w", err)
