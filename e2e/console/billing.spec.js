@@ -81,9 +81,10 @@ test('only the document is printed, as it was issued', async ({ company, issueDo
   await page.goto(`/billing/${invoice.id}`);
   await expect(page.getByRole('article')).toContainText('Canyon Plumbing');
 
-  await page.emulateMedia({ media: 'print' });
+  await page.emulateMedia({ media: 'print', colorScheme: 'dark' });
 
   await expect(page.getByRole('article')).toContainText('Total$99.00');
+  await expect(page.getByRole('article').getByText('Subtotal')).toHaveCSS('color', 'rgb(0, 0, 0)');
   await expect(page.getByRole('button').or(page.getByRole('link'))).toHaveCount(0);
 });
 

@@ -2,8 +2,12 @@ import { CUSTOMER_LABELS, formatCustomerAddress, getStateLabel, KIND_LABELS } fr
 import { createIssuerSnapshot } from '@/domain/documents/snapshot';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOrganization } from '@console/hooks/useOrganization';
+import { joinClasses } from '@console/utils/joinClasses';
 
 import { LineItemTable } from './LineItemTable';
+
+// Paper is black on white whatever the screen's color scheme.
+const PRINT_CLASSES = 'print:bg-white print:p-0 print:[&_*]:!border-black/40 print:[&_*]:!text-black';
 
 function DetailLines({ lines }) {
   return <p className="whitespace-pre-line text-muted">{lines.filter(Boolean).join('\n')}</p>;
@@ -38,7 +42,12 @@ export function DocumentSheet({ document }) {
   const { customer, kind } = document;
 
   return (
-    <article className="min-w-0 space-y-10 rounded-card bg-surface p-5 [overflow-wrap:anywhere] sm:p-12 print:p-0">
+    <article
+      className={joinClasses(
+        'min-w-0 space-y-10 rounded-card bg-surface p-5 [overflow-wrap:anywhere] sm:p-12',
+        PRINT_CLASSES,
+      )}
+    >
       <div className="flex items-start justify-between gap-8">
         <div>
           <p className="text-xl font-bold">{issuer.name}</p>
