@@ -52,6 +52,7 @@ test('job list', async ({ phone, company, worker }) => {
 
   await planDay(company, worker);
   await openJob(page, 'Harbor Dental');
+  await expect(page.getByRole('heading', { name: 'Harbor Dental' })).toBeVisible();
   await getButton(page, 'Back').click();
   await captureOnceVisible(page, 'Harbor Dental', 'job-list');
   await phone.goOffline();

@@ -61,8 +61,10 @@ export const JobCard = memo(function JobCard({ job, schedule, isLate, isCurrent,
       {isCurrent && (
         <View className="flex-row flex-wrap items-center gap-2 px-4 pb-4">
           <StatusButton job={job} size="medium" onComplete={onComplete} />
-          <ContactButton job={job} action="call" />
-          <ContactButton job={job} action="navigate" />
+          <View className="flex-row gap-2">
+            <ContactButton job={job} action="call" />
+            <ContactButton job={job} action="navigate" />
+          </View>
         </View>
       )}
     </View>
