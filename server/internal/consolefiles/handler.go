@@ -53,6 +53,8 @@ func (h handler) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
 		header.Set("Cache-Control", "public, max-age=31536000, immutable")
 	} else {
 		header.Set("Cache-Control", "no-cache")
+		// After a rollback the file is older than the browser's copy, which would then count as current.
+		request.Header.Del("If-Modified-Since")
 	}
 	http.ServeFileFS(writer, request, h.files, name)
 }

@@ -6,6 +6,7 @@ import (
 	"strings"
 	"testing"
 	"testing/fstest"
+	"time"
 
 	"fielddispatch/internal/consolefiles"
 )
@@ -74,5 +75,23 @@ func TestNewHandlerRejectsADirectoryWithoutAnIndex(t *testing.T) {
 	t.Parallel()
 	if _, err := consolefiles.NewHandler(fstest.MapFS{}, http.NotFoundHandler()); err == nil {
 		t.Error("err = nil, expected an error")
+	}
+}
+
+func TestHandlerServesThePageOfAnOlderReleaseAfterARollback(t *testing.T) {
+	t.Parallel()
+	builtAt := time.Date(2027, time.March, 1, 0, 0, 0, 0, time.UTC)
+	handler, err := consolefiles.NewHandler(fstest.MapFS{"index.html": {Data: []byte("page"), ModTime: builtAt}}, http.NotFoundHandler())
+	if err != nil {
+		t.Fatal(err)
+	}
+	request := httptest.NewRequestWithContext(t.Context(), http.MethodGet, "/", nil)
+	request.Header.Set("If-Modified-Since", builtAt.AddDate(0, 1, 0).Format(http.TimeFormat))
+	response := httptest.NewRecorder()
+
+	handler.ServeHTTP(response, request)
+
+	if response.Code != http.StatusOK || response.Body.String() != "page" {
+		t.Errorf("status = %d, body = %q, expected 200 and the page", response.Code, response.Body)
 	}
 }
