@@ -1,11 +1,11 @@
 -- Splits text into lower-case words without accents or apostrophes. Stored jobs and queries both use it.
+-- A word is truncated to 100 characters, because its decomposition can exceed the 2,047 bytes of a lexeme.
 CREATE FUNCTION split_search_words(input text) RETURNS text[] LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN array_remove(
-    regexp_split_to_array(
+RETURN ARRAY(
+    SELECT left(word, 100) FROM unnest(regexp_split_to_array(
         regexp_replace(lower(normalize(input, NFD)), '[\u0300-\u036f''\u2019]', '', 'g'),
         '[\u0001-/:-@[-`{-\u00bf\u1680\u2000-\u206f\u3000]+'
-    ),
-    ''
+    )) AS word WHERE word <> ''
 );
 
 -- A phone number is also stored as its digits and their endings, which match with or without a country or area code.

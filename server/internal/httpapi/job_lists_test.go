@@ -3,9 +3,13 @@ package httpapi_test
 import (
 	"net/http"
 	"net/url"
+	"strings"
 	"testing"
 
+	"github.com/google/uuid"
+
 	"fielddispatch/internal/api"
+	"fielddispatch/internal/domain"
 	"fielddispatch/internal/testsupport"
 )
 
@@ -154,4 +158,14 @@ func TestAStatusChangeIsAHeapOnlyUpdate(t *testing.T) {
 		SELECT pg_stat_get_xact_tuples_hot_updated('jobs'::regclass), pg_stat_get_xact_tuples_updated('job_search'::regclass)`,
 	).Scan(&heapOnlyCount, &searchUpdateCount))
 	testsupport.RequireEqual(t, []int{heapOnlyCount, searchUpdateCount}, []int{1, 0})
+}
+
+// The Unicode decomposition of this name has 4,500 bytes, which exceeds PostgreSQL's limit for a lexeme.
+func TestAJobWithAWordOfTheMaximumLengthIsAcceptedAndFound(t *testing.T) {
+	f := startFixture(t)
+	customerName := strings.Repeat("한", domain.MaxShortTextLength)
+
+	f.worker.RequireAccepted(buildJobCreateEntry(uuid.New(), testsupport.Object{"customerName": customerName}))
+
+	testsupport.RequireEqual(t, f.searchCustomerNames(customerName), []string{customerName})
 }
