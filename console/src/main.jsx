@@ -4,14 +4,12 @@ import { createRoot } from 'react-dom/client';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
-import logoUrl from '@/assets/logo.png';
 import { createQueryClient } from '@console/api/queryClient';
 import { routes } from '@console/routes';
 import '@console/styles/global.css';
 
 createRoot(document.getElementById('root')).render(
   <StrictMode>
-    <link rel="icon" href={logoUrl} />
     <QueryClientProvider client={createQueryClient()}>
       <RouterProvider router={createBrowserRouter(routes)} />
     </QueryClientProvider>

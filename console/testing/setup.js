@@ -18,6 +18,7 @@ Object.assign(HTMLDialogElement.prototype, {
   },
 });
 Object.assign(HTMLElement.prototype, { showPopover() {}, scrollIntoView() {} });
+Object.defineProperties(HTMLElement.prototype, { clientWidth: { value: 1000 }, clientHeight: { value: 600 } });
 window.scrollTo = () => {};
 
 globalThis.ResizeObserver = class {

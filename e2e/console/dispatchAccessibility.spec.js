@@ -3,23 +3,32 @@ import { getJobHandle, openLivePage } from '../support/board';
 import { expect, test } from '../support/fixtures';
 import { createSampleDay } from '../support/sampleDay';
 
-test('axe finds no violation on the board, in its menu, during a move or in the search', async ({
-  consolePage: page,
-  server,
-  company,
-}) => {
+test('axe finds no violation on the board with a menu open', async ({ consolePage: page, server, company }) => {
   const { jobs } = await createSampleDay(server, company);
   await openLivePage(page, '/board');
 
   await getJobHandle(page, jobs['Tom Becker']).click();
+
   await expect(page.getByRole('menu')).toBeVisible();
   await expectNoAxeViolations(page);
+});
 
-  for (const key of ['Escape', 'Space', 'ArrowDown']) await page.keyboard.press(key);
+test('axe finds no violation during a keyboard move', async ({ consolePage: page, company, worker }) => {
+  const job = await company.createJob({ assigneeId: worker.id });
+  await openLivePage(page, '/board');
+
+  await getJobHandle(page, job).press('Space');
+
   await expect(page.getByRole('status', { name: 'Move' })).not.toBeEmpty();
   await expectNoAxeViolations(page);
+});
+
+test('axe finds no violation in the search suggestions', async ({ consolePage: page, company }) => {
+  await company.createJob();
+  await openLivePage(page, '/board');
 
   await page.getByRole('combobox', { name: 'Search jobs' }).fill('harbor');
+
   await expect(page.getByRole('option', { name: /Harbor Dental/ })).toBeVisible();
   await expectNoAxeViolations(page);
 });

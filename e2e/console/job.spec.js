@@ -18,6 +18,18 @@ test('an edit and a note are saved', async ({ consolePage: page, company, worker
   });
 });
 
+test('a double click on “Create job” creates one job', async ({ consolePage: page, company }) => {
+  await openLivePage(page, '/board');
+  await page.getByRole('button', { name: 'New job' }).click();
+  await page.getByLabel('Customer').fill('Nora Fields');
+  await page.getByLabel('Street address').fill('608 N Alpine Dr');
+
+  await page.getByRole('button', { name: 'Create job' }).dblclick();
+
+  await expect(page.getByText(/^Created J-/)).toBeVisible();
+  expect((await company.api.get('/dispatch/jobs')).data.jobs).toHaveLength(1);
+});
+
 test('a change that the server rejects appears with its content', async ({
   consolePage: page,
   server,

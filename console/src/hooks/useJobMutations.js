@@ -4,6 +4,8 @@ import { apiClient } from '@console/api/client';
 import { storeJob } from '@console/api/jobCache';
 import { queryKeys } from '@console/api/queryKeys';
 
+import { useSingleFlightMutation } from './useSingleFlightMutation';
+
 const UPDATE_JOB_KEY = ['updateJob'];
 
 /** Selects the job updates that the server has not answered yet. */
@@ -18,7 +20,7 @@ function useStoreJob() {
 }
 
 export function useCreateJob() {
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: async (job) => (await apiClient.post('/dispatch/jobs', job)).data,
     onSuccess: useStoreJob(),
   });
@@ -36,7 +38,7 @@ export function useUpdateJob() {
 
 export function useAddJobNote(jobId) {
   const queryClient = useQueryClient();
-  return useMutation({
+  return useSingleFlightMutation({
     mutationFn: (note) => apiClient.post(`/dispatch/jobs/${jobId}/notes`, { note }),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: queryKeys.job(jobId) }),
   });

@@ -1,3 +1,5 @@
+const SERVER_PAGE_SIZE = 50;
+
 const STATUS_PHRASES = {
   assigned: ['returned', 'to Assigned'],
   en_route: ['started travel to'],
@@ -20,6 +22,8 @@ export function groupActivities(activities) {
     if (lastGroup && canMerge(lastGroup, activity)) lastGroup.count += 1;
     else groups.push({ ...activity, count: 1 });
   }
+  // The oldest group of a full page may continue beyond it.
+  if (activities.length >= SERVER_PAGE_SIZE) groups.at(-1).isPartial = true;
   return groups;
 }
 
@@ -30,14 +34,15 @@ export function describeActivity(activity, formatMoney) {
   return [`${activity.actorName} ${before}`, after];
 }
 
-function getPhrase({ kind, statusFrom, statusTo, count, documentNumber, total, currency }, formatMoney) {
+function getPhrase({ kind, statusFrom, statusTo, count, isPartial, documentNumber, total, currency }, formatMoney) {
+  const amount = isPartial ? `at least ${count}` : count;
   switch (kind) {
     case 'job_created':
-      return [count === 1 ? 'created a job for' : `created ${count} jobs, the last for`];
+      return [count === 1 ? 'created a job for' : `created ${amount} jobs, the last for`];
     case 'status_changed':
       return statusFrom === 'paused' && statusTo === 'on_site' ? ['resumed'] : STATUS_PHRASES[statusTo];
     case 'photo_added':
-      return [count === 1 ? 'added a photo to' : `added ${count} photos to`];
+      return [count === 1 ? 'added a photo to' : `added ${amount} photos to`];
     case 'document_issued':
       return [`issued ${documentNumber} for ${formatMoney(total, currency)} to`];
     case 'change_rejected':

@@ -14,6 +14,12 @@ test('consecutive new jobs of one person become one item', () => {
   expect(groupActivities(activities).map(({ count }) => count)).toEqual([2, 1]);
 });
 
+test('a group that fills the page does not claim an exact count', () => {
+  const [group] = groupActivities(Array(50).fill({ kind: 'job_created', actorName: 'Rosa' }));
+
+  expect(describeActivity(group, formatMoney)[0]).toBe('Rosa created at least 50 jobs, the last for');
+});
+
 test.each([
   [{ kind: 'status_changed', statusFrom: 'en_route', statusTo: 'on_site' }, 'Aisha arrived at Linden Court'],
   [{ kind: 'status_changed', statusFrom: 'paused', statusTo: 'on_site' }, 'Aisha resumed Linden Court'],

@@ -8,6 +8,9 @@ import { joinClasses } from '@console/utils/joinClasses';
 
 import { JobHandle } from './JobHandle';
 
+// The label of a long job stays in view while the timeline scrolls. Each sticky element costs a compositing layer.
+const LONG_JOB_MIN = 150;
+
 /** Returns what needs the dispatcher's attention about an assigned job. */
 export function listJobWarnings(job, isOverlapping) {
   return [
@@ -39,7 +42,12 @@ export function JobBlock({ job, dayBounds, top, isOverlapping, isMoving }) {
           isOverlapping && 'ring-[1.5px] ring-inset ring-danger',
         )}
       >
-        <span className="sticky left-[--name-width] block w-fit max-w-full px-2">
+        <span
+          className={joinClasses(
+            'block w-fit max-w-full px-2',
+            job.durationMin >= LONG_JOB_MIN && 'sticky left-[--name-width]',
+          )}
+        >
           <span className="block truncate text-[13px] font-semibold leading-[18px]">{job.customerName}</span>
           <span className="flex items-center gap-1">
             <StatusIcon size={12} className="shrink-0" />

@@ -7,6 +7,7 @@ import { previewMove } from '@console/schedule/jobMove';
 import { MOVE_INSTRUCTIONS_ID } from './JobHandle';
 
 const KEY_INSTRUCTIONS = '↑ ↓ worker · ← → time · Space to drop · Esc to cancel';
+const LABEL_WIDTH_PX = 328;
 
 // The label follows the pointer at a distance, so that it never hides the outline of the target.
 function followPointer({ activatorEvent, draggingNodeRect, transform }) {
@@ -14,7 +15,7 @@ function followPointer({ activatorEvent, draggingNodeRect, transform }) {
   const { clientX, clientY } = activatorEvent.touches?.[0] ?? activatorEvent;
   return {
     ...transform,
-    x: transform.x + clientX - draggingNodeRect.left + 12,
+    x: Math.min(transform.x + clientX + 12, window.innerWidth - LABEL_WIDTH_PX) - draggingNodeRect.left,
     y: transform.y + clientY - draggingNodeRect.top + 28,
   };
 }
@@ -24,7 +25,7 @@ export function MoveFeedback({ move, rows }) {
   const formatters = useFormatters();
   const description = move && describeMove(move, rows, formatters);
   const label = move && (
-    <div aria-hidden className="w-max max-w-sm rounded-input bg-primary px-3.5 py-2 text-on-primary shadow-xl">
+    <div aria-hidden className="w-max max-w-80 rounded-input bg-primary px-3.5 py-2 text-on-primary shadow-xl">
       <p className="truncate font-semibold">{move.job.customerName}</p>
       <p className="text-[13px]">{description}</p>
       {move.isKeyboard && <p className="mt-1 text-xs opacity-80">{KEY_INSTRUCTIONS}</p>}

@@ -3,13 +3,22 @@ import { memo } from 'react';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useNow } from '@console/hooks/useNow';
 import { getDayFraction, listHourStarts } from '@console/schedule/timelineLayout';
+import { HOUR_MS } from '@console/utils/zonedTime';
 
 const getOffsetStyle = (instant, dayBounds) => ({ left: `${getDayFraction(instant, dayBounds) * 100}%` });
 
 /** The hour labels above the rows. When the whole day is shown, there is room for only every second one. */
 export const HourLabels = memo(function HourLabels({ dayBounds, isWholeDay }) {
   const { formatHour, formatTime } = useFormatters();
-  const hourStarts = listHourStarts(dayBounds).filter((_, index) => !isWholeDay || index % 2 === 0);
+  const now = useNow();
+  const hoursPerLabel = isWholeDay ? 2 : 1;
+  const isUnderNowLabel = (hourStart) => {
+    const labelOffset = (now - hourStart) / (hoursPerLabel * HOUR_MS);
+    return labelOffset > -0.35 && labelOffset < 0.75 && now >= dayBounds.start && now < dayBounds.end;
+  };
+  const hourStarts = listHourStarts(dayBounds).filter(
+    (hourStart, index) => index % hoursPerLabel === 0 && !isUnderNowLabel(hourStart),
+  );
 
   return (
     <div aria-hidden className="sticky top-0 z-20 flex h-7 border-b border-divider bg-surface text-xs text-muted">

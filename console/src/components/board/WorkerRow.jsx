@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { Avatar } from '@console/components/ui';
 import { findStartedJob } from '@console/schedule/daySchedule';
 import { layOutJobs } from '@console/schedule/timelineLayout';
+import { arePropsAndJobsEqual } from '@console/utils/arePropsAndJobsEqual';
 import { joinClasses } from '@console/utils/joinClasses';
 
-import { areRowPropsEqual } from './areRowPropsEqual';
 import { JobBlock } from './JobBlock';
 import { MovePreview } from './MovePreview';
 import { WorkerStatus } from './WorkerStatus';
@@ -22,7 +22,7 @@ export const WorkerRow = memo(function WorkerRow({ worker, jobs, dayBounds, inco
       aria-label={worker.displayName}
       data-assignee-id={worker.isActive ? worker.id : undefined}
       style={{ height: laneCount * LANE_HEIGHT_PX + ROW_PADDING_PX + 3 }}
-      className={joinClasses('flex border-b border-divider', incomingMove && 'bg-primary/5')}
+      className={joinClasses('flex border-b border-divider [content-visibility:auto]', incomingMove && 'bg-primary/5')}
     >
       <div
         className={joinClasses(
@@ -55,4 +55,4 @@ export const WorkerRow = memo(function WorkerRow({ worker, jobs, dayBounds, inco
       </div>
     </li>
   );
-}, areRowPropsEqual);
+}, arePropsAndJobsEqual);

@@ -1,34 +1,36 @@
 import { X } from 'lucide-react';
 import { useState } from 'react';
 
-import { formatCount } from '@/utils/wording';
 import { formatAddress } from '@console/components/job/formatAddress';
 import { IconButton } from '@console/components/ui';
 
+import { clusterJobs } from './clusterJobs';
 import { JobLinkList } from './JobLinkList';
 import { JobPin } from './JobPin';
+import { useMapView } from './useMapView';
 
-/** Jobs of one postcode share their coordinates, so selecting a pin lists every job under it. */
+/** The pins of `jobs`, and the list of the jobs under the selected pin. */
 export function JobPins({ jobs }) {
-  const [selectedJobId, setSelectedJobId] = useState(null);
-  const selectedJob = jobs.find(({ id }) => id === selectedJobId);
-  const stackedJobs = jobs.filter(({ lat, lng }) => lat === selectedJob?.lat && lng === selectedJob?.lng);
+  const clusters = clusterJobs(jobs, useMapView());
+  const [selectedJobIds, setSelectedJobIds] = useState([]);
+  const isSelected = ({ id }) => selectedJobIds.includes(id);
+  const selectedJobs = jobs.filter(isSelected);
 
   return (
     <>
-      {jobs.map((job) => (
-        <JobPin key={job.id} job={job} isSelected={job === selectedJob} onSelect={setSelectedJobId} />
+      {clusters.map(([cellKey, cluster]) => (
+        <JobPin key={cellKey} jobs={cluster} isSelected={cluster.some(isSelected)} onSelect={setSelectedJobIds} />
       ))}
-      {selectedJob && (
+      {selectedJobs.length > 0 && (
         <div className="absolute left-3 top-3 flex max-h-[calc(100%-1.5rem)] w-96 max-w-[calc(100%-5rem)] flex-col rounded-card bg-surface p-1.5 shadow-lg">
           <div className="flex items-center gap-2 pl-2.5">
             <p className="min-w-0 flex-1 truncate text-[13px] text-muted">
-              {stackedJobs.length > 1 ? `${formatCount(stackedJobs.length, 'job')} here` : formatAddress(selectedJob)}
+              {selectedJobs.length > 1 ? `${selectedJobs.length} jobs here` : formatAddress(selectedJobs[0])}
             </p>
-            <IconButton icon={X} label="Close" onClick={() => setSelectedJobId(null)} />
+            <IconButton icon={X} label="Close" onClick={() => setSelectedJobIds([])} />
           </div>
           <div className="min-h-0 overflow-y-auto">
-            <JobLinkList jobs={stackedJobs} showsAssignee />
+            <JobLinkList jobs={selectedJobs} showsAssignee />
           </div>
         </div>
       )}

@@ -1,5 +1,4 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { fetchJson } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
@@ -7,25 +6,11 @@ import { useDebouncedValue } from '@console/hooks/useDebouncedValue';
 
 import { useMap } from './MapCanvas';
 import { MapMarker } from './MapMarker';
+import { useMapView } from './useMapView';
 
 const MIN_ZOOM = 4;
 const LABEL_WIDTH_PX = 130;
 const LABEL_HEIGHT_PX = 40;
-
-const clamp = (value, limit) => Math.min(Math.max(value, -limit), limit);
-
-function getView(map) {
-  const bounds = map.getBounds();
-  return {
-    zoom: map.getZoom(),
-    bounds: {
-      south: clamp(bounds.getSouth(), 90),
-      north: clamp(bounds.getNorth(), 90),
-      west: clamp(bounds.getWest(), 180),
-      east: clamp(bounds.getEast(), 180),
-    },
-  };
-}
 
 /** Keeps each town whose label covers no earlier one. The server sends the largest towns first. */
 function selectLegibleTowns(towns, map, zoom) {
@@ -41,14 +26,8 @@ function selectLegibleTowns(towns, map, zoom) {
 /** The names of the towns in view, from the server's postcode table. */
 export function TownLabels() {
   const map = useMap();
-  const [view, setView] = useState(() => getView(map));
+  const view = useMapView();
   const { zoom, bounds } = useDebouncedValue(view);
-
-  useEffect(() => {
-    const updateView = () => setView(getView(map));
-    map.on('moveend', updateView);
-    return () => map.off('moveend', updateView);
-  }, [map]);
 
   const { data: towns = [] } = useQuery({
     queryKey: queryKeys.towns(bounds),

@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { Link } from 'react-router';
 
 import { formatCount } from '@/utils/wording';
-import { areRowPropsEqual } from '@console/components/board/areRowPropsEqual';
 import { WorkerStatus } from '@console/components/board/WorkerStatus';
 import { Avatar } from '@console/components/ui';
 import { useWorkerLocation } from '@console/hooks/useWorkerLocation';
 import { findStartedJob } from '@console/schedule/daySchedule';
+import { arePropsAndJobsEqual } from '@console/utils/arePropsAndJobsEqual';
 
 import { BatteryLevel } from './BatteryLevel';
 
@@ -31,7 +31,7 @@ const WorkerItem = memo(function WorkerItem({ worker, jobs, url }) {
       </Link>
     </li>
   );
-}, areRowPropsEqual);
+}, arePropsAndJobsEqual);
 
 export function WorkerSummary({ worker, jobs }) {
   const { location } = useWorkerLocation(worker);
