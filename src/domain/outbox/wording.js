@@ -56,20 +56,25 @@ function describeValue(value, definition) {
   return value ? `“${value}”` : 'empty';
 }
 
-function describeRejection({ reason, entry }, { job, fieldDefinitions }) {
-  const title = `${describeEntry(entry, fieldDefinitions)} was not applied`;
-  const cause = REJECTION_CAUSES[reason] ?? 'The office system could not accept it.';
-  if (entry.entity !== 'fieldValue' || reason !== 'stale_value' || !job) {
-    return { title, message: `${cause} The office can still see what you sent.` };
-  }
-
+function describeLostFieldValue(entry, { job, fieldDefinitions }) {
   const { fieldKey, value } = entry.payload;
   const definition = findDefinition(fieldDefinitions, fieldKey);
   const currentValue = findFieldValue(job, fieldKey)?.value ?? null;
   return {
-    title,
-    message: `${cause} Yours was ${describeValue(value, definition)}; it is now ${describeValue(currentValue, definition)}.`,
+    title: `The office changed ${describeEntry(entry, fieldDefinitions)} later`,
+    message: `Yours was ${describeValue(value, definition)}; it is now ${describeValue(currentValue, definition)}.`,
     canResend: job.isActive && currentValue !== value,
+  };
+}
+
+function describeRejection({ reason, entry }, current) {
+  if (entry.entity === 'fieldValue' && reason === 'stale_value' && current.job) {
+    return describeLostFieldValue(entry, current);
+  }
+  const cause = REJECTION_CAUSES[reason] ?? 'The office system could not accept it.';
+  return {
+    title: `${describeEntry(entry, current.fieldDefinitions)} was not applied`,
+    message: `${cause} The office can still see what you sent.`,
   };
 }
 

@@ -1,6 +1,10 @@
+import { canOpenJobDraft } from '@/domain/formDrafts';
+import { findRecord } from '@/domain/outbox/records';
+
+import { selectJobIndex } from './jobRows';
 import { IN_LIST, toListParameter } from './sql';
 
-/** Stores the unsaved input of forms as JSON. A draft saved with a `jobId` is deleted when that job leaves or is cancelled. */
+/** Stores the unsaved input of forms as JSON. A draft saved with a `jobId` is deleted when that job leaves the phone. */
 export function createDraftStore(database) {
   return {
     async get(key) {
@@ -19,9 +23,15 @@ export function createDraftStore(database) {
   };
 }
 
-export async function countDrafts(connection) {
-  const [{ draftCount }] = await connection.query('SELECT count(*) AS draftCount FROM drafts');
-  return draftCount;
+/** Lists the `{ key, jobId }` of the drafts that the worker can open. The others are kept in case their job is reopened. */
+export async function selectOpenableDrafts(connection, worker) {
+  const drafts = await connection.query('SELECT key, job_id AS jobId FROM drafts');
+  const jobs = await selectJobIndex(
+    connection,
+    worker,
+    drafts.map(({ jobId }) => jobId),
+  );
+  return drafts.filter(({ key, jobId }) => jobId === null || canOpenJobDraft(key, findRecord(jobs, jobId)));
 }
 
 export async function deleteDraftsOfJobs(connection, jobIds) {

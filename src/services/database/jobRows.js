@@ -75,12 +75,11 @@ export async function selectIdsAwaitingFullPull(connection) {
   return rows.map(({ id }) => id);
 }
 
-/** Selects the jobs closed before `timeMs` that hold neither an unconfirmed entry nor an unsaved form. */
-export async function selectPrunableJobIds(connection, timeMs) {
+/** Selects the jobs closed before `timeMs` that hold no unconfirmed entry. */
+export async function selectSyncedJobIdsClosedBefore(connection, timeMs) {
   const rows = await connection.query(
     `SELECT id FROM jobs WHERE closed_at < ?
-       AND NOT EXISTS (SELECT 1 FROM outbox WHERE job_id = jobs.id AND state <> 'confirmed')
-       AND NOT EXISTS (SELECT 1 FROM drafts WHERE job_id = jobs.id)`,
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE job_id = jobs.id AND state <> 'confirmed')`,
     [timeMs],
   );
   return rows.map(({ id }) => id);

@@ -2,7 +2,7 @@ import { createTokenManager } from './tokenManager';
 import { createAccountApi } from '../api/accountApi';
 import { createAccountStore } from '../database/accountStore';
 import { openDatabase } from '../database/database';
-import { countDrafts, createDraftStore } from '../database/drafts';
+import { createDraftStore, selectOpenableDrafts } from '../database/drafts';
 import { createKeyValueStore } from '../database/keyValues';
 import { getSyncState } from '../database/syncState';
 import { createActions } from '../sync/actions';
@@ -55,8 +55,11 @@ export async function openAccount(worker, dependencies) {
     },
 
     async countUnsavedWork() {
-      const [{ pendingCount }, draftCount] = await Promise.all([store.countEntries(), countDrafts(database)]);
-      return { pendingCount, draftCount };
+      const [{ pendingCount }, drafts] = await Promise.all([
+        store.countEntries(),
+        database.read((connection) => selectOpenableDrafts(connection, worker)),
+      ]);
+      return { pendingCount, draftCount: drafts.length };
     },
 
     /** A sync in flight ends at its next database access, and is repeated the next time the account opens. */

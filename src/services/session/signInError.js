@@ -1,7 +1,7 @@
 import { isProblem } from '../api/apiError';
 
 const USER_MESSAGES = {
-  invalid_credentials: 'That username or password is not right. Check them and try again.',
+  invalid_credentials: 'That username or password isn’t right.',
   offline: 'Connect to sign in',
   dispatcher: 'This is a dispatcher account. Sign in to the web console instead.',
   failed: 'Signing in did not work. Try again in a moment.',

@@ -2,7 +2,8 @@ import { isUploadEntry } from '@/domain/outbox/entries';
 import { getUploadPath, listMediaPaths } from '@/domain/outbox/mediaPaths';
 import { logger } from '@/utils/logger';
 
-import { deleteSnapshots, selectJobs, selectPrunableJobIds } from '../database/jobRows';
+import { deleteDraftsOfJobs, selectOpenableDrafts } from '../database/drafts';
+import { deleteSnapshots, selectJobs, selectSyncedJobIdsClosedBefore } from '../database/jobRows';
 import { deleteEntries, selectEntriesConfirmedBefore, selectUploadEntries } from '../database/outboxRows';
 
 const DAY_MS = 24 * 60 * 60_000;
@@ -31,16 +32,24 @@ export async function deleteUnusedFiles({ store, files }, candidates) {
   }
 }
 
+async function selectPrunableJobIds(connection, worker, nowMs) {
+  const jobIds = await selectSyncedJobIdsClosedBefore(connection, nowMs - CLOSED_JOB_RETENTION_MS);
+  if (jobIds.length === 0) return [];
+  const drafts = await selectOpenableDrafts(connection, worker);
+  return jobIds.filter((jobId) => !drafts.some((draft) => draft.jobId === jobId));
+}
+
 /** Deletes old confirmed entries, old closed jobs that hold no unsent work, and their files. */
 export async function pruneLocalData(context) {
   const { store, clock } = context;
   const nowMs = clock.now().getTime();
   const candidates = await store.write(async (connection, change) => {
     const expiredEntries = await selectEntriesConfirmedBefore(connection, nowMs - CONFIRMED_ENTRY_RETENTION_MS);
-    const jobIds = await selectPrunableJobIds(connection, nowMs - CLOSED_JOB_RETENTION_MS);
+    const jobIds = await selectPrunableJobIds(connection, store.worker, nowMs);
     const jobs = await selectJobs(connection, store.worker, jobIds);
     await deleteEntries(connection, expiredEntries);
     await deleteSnapshots(connection, jobIds);
+    await deleteDraftsOfJobs(connection, jobIds);
     change.jobIds = new Set(jobIds);
     return [
       ...expiredEntries.filter(isUploadEntry).map((entry) => getUploadFile(store.worker, entry)),

@@ -142,6 +142,17 @@ describe('pruning', () => {
     expect(await listJobIds(phone)).toEqual([jobId]);
   });
 
+  test.each([
+    ['document:1:new', 1],
+    ['report:1', 0],
+  ])('with the unsaved form %s of an old completed job, the phone holds %i jobs', async (draftKey, expectedCount) => {
+    const { phone, jobId } = await createPhoneWithJob({ job: completedJob });
+    await phone.account.drafts.save(draftKey, { text: 'Half' }, jobId);
+    advanceServerTime(phone.api, 91);
+    await phone.waitForSync();
+    expect(await listJobIds(phone)).toHaveLength(expectedCount);
+  });
+
   test('keeps the upload of a removed job for 7 days, then deletes its file', async () => {
     const { phone, jobId } = await createPhoneWithJob();
     const photo = await addPhoto(phone, jobId);

@@ -79,7 +79,7 @@ export function storePage({ store, clock }, page, acceptedEntries) {
     await updateJobNotices(connection, changes);
     await deleteDraftsOfJobs(
       connection,
-      changes.filter(({ after }) => !after || after.status === 'cancelled').map(({ id }) => id),
+      changes.filter(({ after }) => !after).map(({ id }) => id),
     );
     if (page.organization) await saveOrganizationData(connection, page);
     await raiseDocumentSequences(connection, page.documentSequences);
