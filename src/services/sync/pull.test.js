@@ -72,6 +72,21 @@ describe('after the server is restored from a backup', () => {
     expect(await phone.account.notices.list(jobId)).toEqual([]);
   });
 
+  test('a failed pull starts no upload for a job that the backup lacks', async () => {
+    const phone = await createTestServices();
+    const restoreBackup = phone.api.createBackup();
+    const jobId = await phone.account.actions.createJob(buildJob());
+    await phone.waitForSync();
+    restoreBackup();
+    phone.api.failNext('pullChanges', 503);
+    await addPhoto(phone, jobId);
+    await waitUntilIdle();
+
+    await phone.waitForSync();
+
+    expect(phone.api.getJob(jobId).photos).toHaveLength(1);
+  });
+
   test('an upload whose reply came from before the restore is sent again', async () => {
     const { phone, jobId } = await createPhoneWithJob();
     const restoreBackup = phone.api.createBackup();

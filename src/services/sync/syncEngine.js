@@ -61,6 +61,8 @@ export async function createSyncEngine({ lastSyncTime, ...dependencies }) {
       await store.write(clearRetryDelays);
     }
     const hasPushed = await runPasses(context);
+    // Uploads carry no cursor, so they start only after a pull, which would have shown a new epoch.
+    runUploads();
     const lastSyncAt = clock.createTimestamp();
     await lastSyncTime.save(lastSyncAt);
     status.update({ lastSyncAt });
@@ -76,8 +78,6 @@ export async function createSyncEngine({ lastSyncTime, ...dependencies }) {
     });
     connectivity.recordSyncOutcome(hasSucceeded);
     status.update({ isSyncing: false, hasSyncError: !hasSucceeded });
-    // Uploads carry no cursor, so they start after the pull, which would have shown a new epoch.
-    runUploads();
     return hasSucceeded;
   });
 
