@@ -79,7 +79,7 @@ func queueWholeJobs(batch *pgx.Batch, orgID uuid.UUID, jobIDs []uuid.UUID) whole
 		if job := jobs[report.JobID]; job != nil {
 			job.Reports = append(job.Reports, report)
 		}
-	}, selectReports+` WHERE job_id = ANY($1) ORDER BY progress_reports.created_at, arrival_order`, jobIDs)
+	}, selectReports(`job_id = ANY($1)`), jobIDs)
 	queueQuery(batch, getPhotoTargets, func(photo api.Photo) {
 		if job := jobs[photo.JobID]; job != nil {
 			job.Photos = append(job.Photos, photo)

@@ -9,11 +9,19 @@ import (
 	"fielddispatch/internal/domain"
 )
 
-// The LIMIT makes the planner look authors up by key, rather than hash every account for each pull.
-const selectReports = `
-	SELECT progress_reports.id, job_id, author_id, display_name, role, note, status_from, status_to,
-		progress_reports.created_at, lat, lng, is_applied
-	FROM progress_reports, LATERAL (SELECT display_name, role FROM workers WHERE workers.id = author_id LIMIT 1) AS author`
+// selectReports returns the query for the reports that meet condition, oldest first.
+// It reads each distinct author once, by key: a plain join looks one up for each report, or hashes every account.
+func selectReports(condition string) string {
+	return `
+		WITH reports AS MATERIALIZED (
+			SELECT * FROM progress_reports WHERE ` + condition + `
+		), authors AS MATERIALIZED (
+			SELECT id, display_name, role FROM workers WHERE id = ANY(ARRAY(SELECT DISTINCT author_id FROM reports))
+		)
+		SELECT reports.id, job_id, author_id, display_name, role, note, status_from, status_to,
+			created_at, lat, lng, is_applied
+		FROM reports JOIN authors ON authors.id = author_id ORDER BY created_at, arrival_order`
+}
 
 func getReportTargets(report *api.ProgressReport) []any {
 	return []any{
@@ -36,7 +44,7 @@ func (s *Store) CreateNote(ctx context.Context, actor domain.Actor, jobID uuid.U
 		report = domain.NewDispatcherReport(actor, job, note, tx.now)
 		tx.queueReports([]api.ProgressReport{report})
 		queueQuery(&tx.pending, getReportTargets, func(stored api.ProgressReport) { report = stored },
-			selectReports+` WHERE job_id = $1 AND progress_reports.id = $2`, jobID, report.ID)
+			selectReports(`job_id = $1 AND id = $2`), jobID, report.ID)
 		job.MarkChanged()
 		return nil
 	})
