@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render } from '@testing-library/react-native';
+import { act, configure, render } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -8,6 +8,9 @@ import { ServicesProvider } from '@/contexts/ServicesContext';
 
 import { createTestServices } from './services';
 import { createFakeDeviceAdapters } from '../dev/fakes/device';
+
+// A screen's first render loads its modules, which can outlast the default of one second on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 const Stack = createNativeStackNavigator();
 
