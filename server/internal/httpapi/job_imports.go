@@ -5,15 +5,33 @@ import (
 	"io"
 	"time"
 
+	"golang.org/x/sync/semaphore"
+
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
 	"fielddispatch/internal/jobcsv"
 )
 
-const maxPreviewRowCount = 100
+const (
+	maxPreviewRowCount = 100
+	// maxParsedImportBytes admits one file of the maximum size, and small files beside it.
+	maxParsedImportBytes = 24 * mebibyte
+)
+
+// parsedImportBytes bounds the memory of concurrent imports: a file's jobs take over 20 times its size.
+var parsedImportBytes = semaphore.NewWeighted(maxParsedImportBytes)
 
 func (s *Server) ImportJobs(ctx context.Context, request api.ImportJobsRequestObject) (api.ImportJobsResponseObject, error) {
-	file, err := s.readJobFile(ctx, request)
+	content, err := io.ReadAll(request.Body)
+	if err != nil {
+		return nil, err
+	}
+	if err := parsedImportBytes.Acquire(ctx, int64(len(content))); err != nil {
+		return nil, err
+	}
+	defer parsedImportBytes.Release(int64(len(content)))
+
+	file, err := s.parseJobFile(ctx, content, request.Params)
 	if err != nil {
 		return nil, err
 	}
@@ -32,11 +50,7 @@ func (s *Server) ImportJobs(ctx context.Context, request api.ImportJobsRequestOb
 	return api.ImportJobs200JSONResponse(describeImport(file, isDuplicate, isImported)), nil
 }
 
-func (s *Server) readJobFile(ctx context.Context, request api.ImportJobsRequestObject) (jobcsv.File, error) {
-	content, err := io.ReadAll(request.Body)
-	if err != nil {
-		return jobcsv.File{}, err
-	}
+func (s *Server) parseJobFile(ctx context.Context, content []byte, params api.ImportJobsParams) (jobcsv.File, error) {
 	organization, err := s.store.GetOrganization(ctx, getActor(ctx).OrgID)
 	if err != nil {
 		return jobcsv.File{}, err
@@ -49,7 +63,7 @@ func (s *Server) readJobFile(ctx context.Context, request api.ImportJobsRequestO
 	if err != nil {
 		return jobcsv.File{}, err
 	}
-	dateOrder := jobcsv.DateOrder(domain.GetOrDefault(request.Params.DateOrder, ""))
+	dateOrder := jobcsv.DateOrder(domain.GetOrDefault(params.DateOrder, ""))
 	options := jobcsv.Options{Location: location, Country: organization.Country, DateOrder: dateOrder}
 	for _, member := range members {
 		options.Workers = append(options.Workers, member.Worker)

@@ -54,6 +54,10 @@ func Read(content []byte, options Options) (File, error) {
 		file.addErrors(api.JobImportError{Row: source.headerRowNumber, Message: message})
 		return file, nil
 	}
+	if rowNumber := source.findExcessRow(); rowNumber > 0 {
+		file.addErrors(api.JobImportError{Row: rowNumber, Message: "A file can hold up to 200,000 jobs. Split it before this row."})
+		return file, nil
+	}
 	if options.DateOrder == "" {
 		var ambiguousCell string
 		if options.DateOrder, ambiguousCell = inferDateOrder(source); ambiguousCell != "" {

@@ -159,3 +159,14 @@ func TestReadCountsEveryErrorAndReportsTheFirst200(t *testing.T) {
 		t.Errorf("ErrorCount = %d, len(Errors) = %d, expected 250 and 200", file.ErrorCount, len(file.Errors))
 	}
 }
+
+func TestReadRefusesMoreRowsThanTheLimit(t *testing.T) {
+	t.Parallel()
+	content := "Customer,Address,Start\n" + strings.Repeat("A,B,2027-03-15 09:00\n", 200_001)
+
+	file := readFile(t, content, newOptions(t))
+
+	if len(file.Jobs) != 0 || len(file.Errors) != 1 || !strings.Contains(file.Errors[0].Message, "200,000") {
+		t.Errorf("job count = %d, errors = %+v, expected only an error that names the limit", len(file.Jobs), file.Errors)
+	}
+}

@@ -14,6 +14,8 @@ const (
 	maxTitleRowCount = 20
 	// maxLineBytes bounds the memory of one row, since csv.Reader allocates some 40 bytes for each empty cell.
 	maxLineBytes = 64 << 10
+	// maxDataRowCount bounds the memory of a file of short rows, of which 20 MiB hold over a million.
+	maxDataRowCount = 200_000
 )
 
 var (
@@ -74,6 +76,20 @@ func (t table) readDataRecords() iter.Seq[record] {
 			}
 		}
 	}
+}
+
+// findExcessRow returns the number of the first row past maxDataRowCount, or 0 if there is none.
+func (t table) findExcessRow() int {
+	if strings.Count(t.text, "\n") <= maxDataRowCount {
+		return 0
+	}
+	rowCount := 0
+	for current := range t.readDataRecords() {
+		if rowCount++; rowCount > maxDataRowCount {
+			return current.rowNumber
+		}
+	}
+	return 0
 }
 
 func readRecords(text string, delimiter rune) iter.Seq[record] {
