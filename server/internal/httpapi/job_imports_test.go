@@ -1,10 +1,14 @@
 package httpapi_test
 
 import (
+	"context"
 	"net/http"
+	"slices"
 	"strings"
 	"sync"
 	"testing"
+
+	"github.com/google/uuid"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
@@ -135,4 +139,27 @@ func TestImportTakesCoordinatesFromThePostcodeTable(t *testing.T) {
 	f.importJobFile("", "Customer,Address,Start,ZIP\nAsh,1 Main St,2027-03-15 09:00,10115")
 
 	testsupport.RequireEqual(t, f.listJobs("").Jobs[0].Lat, &expected.Lat)
+}
+
+func TestAPhoneRaisesAJobWhileAnImportIsRunning(t *testing.T) {
+	f := startFixture(t)
+	otherWorker := f.company.CreateAccount("Olive Other", api.RoleWorker)
+	// The import's last statement needs this row, so it blocks after it has inserted its jobs.
+	blocker, err := f.server.Store.Pool().Begin(t.Context())
+	testsupport.RequireNoError(t, err)
+	unblock := sync.OnceFunc(func() { testsupport.RequireNoError(t, blocker.Rollback(context.Background())) })
+	defer unblock()
+	_, err = blocker.Exec(t.Context(), `SELECT FROM sync_counters WHERE worker_id = $1 FOR UPDATE`, f.worker.ID)
+	testsupport.RequireNoError(t, err)
+	var requests sync.WaitGroup
+	requests.Go(func() { f.importJobFile("", twoJobFile) })
+	f.server.WaitForBlockedQuery()
+
+	requests.Go(func() { otherWorker.RequireAccepted(buildJobCreateEntry(uuid.New())) })
+
+	testsupport.WaitUntil(t, "the phone's job exists", func() bool { return len(f.listJobs("").Jobs) == 1 })
+	unblock()
+	requests.Wait()
+	numbers := mapSlice(f.listJobs("").Jobs, func(job api.JobSummary) string { return job.Number })
+	testsupport.RequireEqual(t, slices.Sorted(slices.Values(numbers)), []string{"J-1001", "J-1002", "J-1003"})
 }

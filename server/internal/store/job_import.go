@@ -20,38 +20,66 @@ func (s *Store) FindDuplicateJobs(ctx context.Context, orgID uuid.UUID, jobs []d
 }
 
 // ImportJobs creates those of jobs that are not duplicates, all or none, and reports for each whether it was skipped.
-func (s *Store) ImportJobs(ctx context.Context, actor domain.Actor, jobs []domain.ImportedJob) (isDuplicate []bool, err error) {
+//
+// It takes the job numbers before its transaction, which can last minutes and would block every other new job.
+// The numbers of a failed import stay unused.
+func (s *Store) ImportJobs(ctx context.Context, actor domain.Actor, jobs []domain.ImportedJob) ([]bool, error) {
 	keys := domain.ListImportKeys(jobs)
-	err = s.write(ctx, actor, func(tx *writeTx) error {
-		// Imports of one organization run one at a time, so each sees the jobs of the previous one.
+	isDuplicate, err := findDuplicateJobs(ctx, s.pool, actor.OrgID, jobs, keys)
+	if err != nil {
+		return nil, err
+	}
+	states, err := createImportedJobStates(actor, jobs)
+	if err != nil {
+		return nil, err
+	}
+	if err := assignJobNumbers(ctx, s.pool, actor.OrgID, selectNewJobs(states, isDuplicate)); err != nil {
+		return nil, err
+	}
+	return isDuplicate, s.write(ctx, actor, func(tx *writeTx) error {
+		// Imports of one organization run one at a time, so the second check sees the jobs of the previous one.
 		_, err := tx.Exec(ctx, `SELECT pg_advisory_xact_lock(hashtextextended('job import ' || $1::uuid, 0))`, actor.OrgID)
 		if err != nil {
 			return err
 		}
-		if isDuplicate, err = findDuplicateJobs(ctx, tx, actor.OrgID, jobs, keys); err != nil {
-			return err
-		}
-		tx.queue(`INSERT INTO job_import_keys SELECT $1, unnest($2::bytea[]) ON CONFLICT DO NOTHING`,
-			actor.OrgID, encodeImportKeys(keys))
-		return tx.insertImportedJobs(ctx, jobs, isDuplicate)
-	})
-	return isDuplicate, err
-}
-
-func (tx *writeTx) insertImportedJobs(ctx context.Context, jobs []domain.ImportedJob, isDuplicate []bool) error {
-	var newJobs []*domain.JobState
-	for index, job := range jobs {
-		if isDuplicate[index] {
-			continue
-		}
-		jobID, err := uuid.NewV7()
+		isDuplicateUnderLock, err := findDuplicateJobs(ctx, tx, actor.OrgID, jobs, keys)
 		if err != nil {
 			return err
 		}
-		newJobs = append(newJobs, domain.NewJob(tx.actor, jobID, job.Details, job.GetAssigneeID()))
+		for index := range isDuplicate {
+			isDuplicate[index] = isDuplicate[index] || isDuplicateUnderLock[index]
+		}
+		return tx.insertImportedJobs(ctx, selectNewJobs(states, isDuplicate), keys)
+	})
+}
+
+func createImportedJobStates(actor domain.Actor, jobs []domain.ImportedJob) ([]*domain.JobState, error) {
+	states := make([]*domain.JobState, len(jobs))
+	for index, job := range jobs {
+		jobID, err := uuid.NewV7()
+		if err != nil {
+			return nil, err
+		}
+		states[index] = domain.NewJob(actor, jobID, job.Details, job.GetAssigneeID())
 	}
+	return states, nil
+}
+
+func selectNewJobs(jobs []*domain.JobState, isDuplicate []bool) []*domain.JobState {
+	var newJobs []*domain.JobState
+	for index, job := range jobs {
+		if !isDuplicate[index] {
+			newJobs = append(newJobs, job)
+		}
+	}
+	return newJobs
+}
+
+func (tx *writeTx) insertImportedJobs(ctx context.Context, newJobs []*domain.JobState, keys []domain.ImportKey) error {
+	tx.queue(`INSERT INTO job_import_keys SELECT $1, unnest($2::bytea[]) ON CONFLICT DO NOTHING`,
+		tx.actor.OrgID, encodeImportKeys(keys))
 	for chunk := range slices.Chunk(newJobs, importChunkSize) {
-		if err := tx.insertJobs(ctx, chunk); err != nil {
+		if err := tx.insertNumberedJobs(ctx, chunk); err != nil {
 			return err
 		}
 	}

@@ -2,7 +2,6 @@ package store
 
 import (
 	"context"
-	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -68,10 +67,18 @@ func (tx *writeTx) queueJobLocks(jobIDs []uuid.UUID) map[uuid.UUID]*domain.JobSt
 	return jobs
 }
 
-// insertJobs numbers and inserts jobs from domain.NewJob, each with the organization's default for
-// signature_required. A dispatcher's job without coordinates gets those of its postcode.
+// insertJobs numbers and inserts jobs from domain.NewJob.
 // It holds the number counter until the commit, so lock any existing jobs first.
 func (tx *writeTx) insertJobs(ctx context.Context, jobs []*domain.JobState) error {
+	if err := assignJobNumbers(ctx, tx, tx.actor.OrgID, jobs); err != nil {
+		return err
+	}
+	return tx.insertNumberedJobs(ctx, jobs)
+}
+
+// insertNumberedJobs gives each job the organization's default for signature_required.
+// A dispatcher's job without coordinates gets those of its postcode.
+func (tx *writeTx) insertNumberedJobs(ctx context.Context, jobs []*domain.JobState) error {
 	if len(jobs) == 0 {
 		return nil
 	}
@@ -80,16 +87,8 @@ func (tx *writeTx) insertJobs(ctx context.Context, jobs []*domain.JobState) erro
 			return err
 		}
 	}
-	var lastNumber int
-	err := tx.QueryRow(ctx, `
-		UPDATE job_number_counters SET last_number = last_number + $2 WHERE org_id = $1
-		RETURNING last_number - $2`, tx.actor.OrgID, len(jobs)).Scan(&lastNumber)
-	if err != nil {
-		return err
-	}
 	records, jobIDs := make([]jobRecord, len(jobs)), make([]uuid.UUID, len(jobs))
 	for index, job := range jobs {
-		job.Number = "J-" + strconv.Itoa(lastNumber+index+1)
 		records[index], jobIDs[index] = tx.getNextRecord(job), job.ID
 		tx.jobs[job.ID] = &trackedJob{JobState: job, isInserted: true}
 	}
