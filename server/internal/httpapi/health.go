@@ -16,5 +16,5 @@ func (s *Server) GetHealth(context.Context, api.GetHealthRequestObject) (api.Get
 func (s *Server) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObject) (api.GetReadinessResponseObject, error) {
 	ctx, cancel := context.WithTimeout(ctx, readinessTimeout)
 	defer cancel()
-	return api.GetReadiness200JSONResponse{Status: api.HealthStatusOk}, s.store.Ping(ctx)
+	return api.GetReadiness200JSONResponse{Status: api.HealthStatusOk}, s.store.CheckSchema(ctx)
 }

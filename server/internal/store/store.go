@@ -116,11 +116,6 @@ func (s *Store) Pool() *pgxpool.Pool {
 	return s.pool
 }
 
-// Ping returns an error unless the database answers.
-func (s *Store) Ping(ctx context.Context) error {
-	return s.pool.Ping(ctx)
-}
-
 func (s *Store) now() time.Time {
 	return domain.NormalizeTime(s.clock())
 }
