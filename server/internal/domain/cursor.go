@@ -16,6 +16,7 @@ type SyncHead struct {
 	Epoch             uuid.UUID
 	Counter           int64
 	DataVersion       int64
+	CanSendEmail      bool
 	DocumentSequences api.DocumentSequences
 }
 
@@ -27,6 +28,8 @@ type Cursor struct {
 	Counter  int64
 	// DataVersion is the version of the organization data that the phone has.
 	DataVersion int64
+	// CanSendEmail is part of that data too, but is a setting of the server, so DataVersion does not cover it.
+	CanSendEmail bool
 	// FullSyncCounter is the head's counter when the full pull in progress began, or 0 if there is none.
 	// Up to it, a pull omits removals and old closed jobs; after it, a pull delivers everything.
 	FullSyncCounter int64
@@ -62,7 +65,9 @@ func (c Cursor) IsFullSync() bool {
 
 // EndCursor returns the cursor of a phone that has everything.
 func (h SyncHead) EndCursor() Cursor {
-	return Cursor{WorkerID: h.WorkerID, Epoch: h.Epoch, Counter: h.Counter, DataVersion: h.DataVersion}
+	return Cursor{
+		WorkerID: h.WorkerID, Epoch: h.Epoch, Counter: h.Counter, DataVersion: h.DataVersion, CanSendEmail: h.CanSendEmail,
+	}
 }
 
 // FullSyncCursor returns the cursor from which a full pull reads its first page.

@@ -219,3 +219,15 @@ func TestServerWithoutAMailerSendsNothing(t *testing.T) {
 	testsupport.RequireEqual(t, *f.getDocument(invoice).EmailState, api.EmailStateFailed)
 	f.dispatcher.Post(invoice.getPath()+"/emails", testsupport.Object{}).RequireProblem(domain.CodeConflict)
 }
+
+func TestAPhoneLearnsThatTheServerWasRestartedWithAMailer(t *testing.T) {
+	f := startFixture(t)
+	cursor := f.worker.Pull("").Cursor
+	phone := f.worker.WithServer(f.server.StartPeer(func(options *app.Options) { options.Services.Mail = &fakeSender{} }))
+
+	page := phone.Pull(cursor)
+
+	testsupport.RequireEqual(t, page.Organization != nil && page.Organization.CanSendEmail, true)
+	testsupport.RequireEqual(t, page.IsFullSync, false)
+	testsupport.RequireEqual(t, phone.Pull(page.Cursor).Organization, nil)
+}

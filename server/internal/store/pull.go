@@ -48,6 +48,7 @@ type feedRow struct {
 // Pull returns the next page of the session's change feed after cursor.
 // If cursor is at the head that authentication read, it makes no query.
 func (s *Store) Pull(ctx context.Context, session domain.Session, cursor domain.Cursor) (api.SyncPage, error) {
+	session.SyncHead.CanSendEmail = s.canSendEmail
 	if cursor == session.SyncHead.EndCursor() {
 		return s.createEmptyPage(session.SyncHead), nil
 	}
@@ -77,6 +78,7 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, actor domain.Actor, cur
 	if err != nil {
 		return api.SyncPage{}, err
 	}
+	head.CanSendEmail = s.canSendEmail
 	page := s.createEmptyPage(head)
 	if !head.CanResume(cursor) {
 		cursor, page.StartsFullSync = head.FullSyncCursor(), true
@@ -94,7 +96,7 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, actor domain.Actor, cur
 		page.Cursor, page.HasMore = next.String(), true
 	}
 	var batch pgx.Batch
-	if cursor.DataVersion != head.DataVersion {
+	if cursor.DataVersion != head.DataVersion || cursor.CanSendEmail != head.CanSendEmail {
 		s.queueOrganizationData(&batch, actor.OrgID, &page)
 	}
 	err = readPageJobs(ctx, tx, &batch, actor.OrgID, rows, &page)

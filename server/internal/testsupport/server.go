@@ -60,9 +60,14 @@ func StartServer(t testing.TB, configure ...func(options *app.Options)) *Server 
 }
 
 // StartPeer starts another instance with the same database, settings, clock and log.
-func (s *Server) StartPeer() *Server {
+// Each configure function may change its options first.
+func (s *Server) StartPeer(configure ...func(options *app.Options)) *Server {
 	s.t.Helper()
-	instance, err := app.Start(context.Background(), s.options)
+	options := s.options
+	for _, apply := range configure {
+		apply(&options)
+	}
+	instance, err := app.Start(context.Background(), options)
 	RequireNoError(s.t, err)
 	listener := httptest.NewServer(instance.Handler())
 	s.t.Cleanup(func() {
