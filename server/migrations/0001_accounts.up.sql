@@ -32,6 +32,7 @@ CREATE TABLE workers (
     quote_sequence integer NOT NULL DEFAULT 0,
     invoice_sequence integer NOT NULL DEFAULT 0,
     created_at timestamptz NOT NULL DEFAULT now(),
+    sharing_changed_at timestamptz NOT NULL DEFAULT now(),
     CONSTRAINT workers_short_id_key UNIQUE (org_id, short_id)
 );
 

@@ -21,5 +21,3 @@ CREATE TABLE worker_locations (
     accuracy_m double precision NOT NULL,
     battery_pct smallint
 ) WITH (fillfactor = 50);
-
-ALTER TABLE workers ADD COLUMN sharing_changed_at timestamptz NOT NULL DEFAULT now();

@@ -8,8 +8,6 @@ CREATE INDEX jobs_unassigned_active_idx ON jobs (org_id, scheduled_start, id)
     WHERE assignee_id IS NULL AND closed_at IS NULL;
 CREATE INDEX jobs_unassigned_created_at_idx ON jobs (org_id, created_at) WHERE assignee_id IS NULL;
 
-CREATE INDEX documents_original_number_idx ON documents (org_id, original_number) WHERE original_number IS NOT NULL;
-
 -- Identifies each imported row, so that it is still a duplicate after its job was edited or rescheduled.
 CREATE TABLE job_import_keys (
     org_id uuid NOT NULL,

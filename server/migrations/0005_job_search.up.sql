@@ -28,7 +28,6 @@ CREATE TABLE job_search (
     scheduled_start timestamptz NOT NULL,
     terms tsvector NOT NULL
 );
-INSERT INTO job_search SELECT id, org_id, assignee_id, scheduled_start, build_job_search_terms(jobs) FROM jobs;
 CREATE INDEX job_search_schedule_idx ON job_search (org_id, scheduled_start, id);
 -- Every query scans the pending list, and one writer merges it, so it is kept short.
 CREATE INDEX job_search_terms_idx ON job_search USING gin (terms) WITH (gin_pending_list_limit = 256);
