@@ -1,6 +1,13 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 const PICKER_OPTIONS = { mediaTypes: ['images'] };
+
+// iOS delivers the result while the picker is still sliding away, and reports no end of that animation. A modal below
+// the picker cannot be dismissed meanwhile: it would stay on the screen and block every touch.
+const IOS_DISMISSAL_MS = 700;
+
+const waitForDismissal = () => new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_MS));
 
 const getAssetUris = (result) => (result?.assets ?? []).map((asset) => asset.uri);
 
@@ -15,7 +22,7 @@ export const photoPicker = {
     return permission.granted;
   },
 
-  /** Resolves to the selected images' URIs, which is an empty array if the user cancels. */
+  /** Resolves, once the picker has closed, to the selected images' URIs, which is an empty array if the user cancels. */
   async selectImages(source, selectionLimit) {
     const result =
       source === 'camera'
@@ -26,6 +33,7 @@ export const photoPicker = {
             orderedSelection: true,
             selectionLimit,
           });
+    if (Platform.OS === 'ios') await waitForDismissal();
     return getAssetUris(result);
   },
 

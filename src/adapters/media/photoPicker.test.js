@@ -1,4 +1,5 @@
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { photoPicker } from './photoPicker';
 
@@ -11,6 +12,8 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 const createResult = (...uris) => ({ canceled: false, assets: uris.map((uri) => ({ uri })) });
+
+afterEach(() => jest.useRealTimers());
 
 test('each source has its own permission', async () => {
   expect(await photoPicker.requestPermission('camera')).toBe(false);
@@ -30,6 +33,19 @@ test('a cancelled camera selects nothing', async () => {
   ImagePicker.launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photoPicker.selectImages('camera', 3)).toEqual([]);
+});
+
+test("a selection waits for the picker's closing animation on iOS only", async () => {
+  jest.useFakeTimers();
+  ImagePicker.launchCameraAsync.mockResolvedValue(createResult('file:///a.jpg'));
+  const onSelected = jest.fn();
+
+  photoPicker.selectImages('camera', 1).then(onSelected);
+
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onSelected).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(onSelected).toHaveBeenCalledWith(['file:///a.jpg']);
 });
 
 test.each([

@@ -8,18 +8,22 @@ import { themeColors } from '@/styles/tokens';
 // The pad is dark on white in both color schemes, like the PNG that the office sees.
 const PAPER_COLORS = themeColors.light;
 
-/** The pad with its guide line. The remaining props go to the SignaturePad adapter. */
-export function SignatureArea({ hint, ...padProps }) {
+/** The pad with its guide line. `isHeightFixed` ignores a temporary layout. The remaining props go to the SignaturePad adapter. */
+export function SignatureArea({ hint, isHeightFixed, ...padProps }) {
   const { SignaturePad } = useAdapters();
   // The keyboard shrinks this view. The canvas keeps its greatest height, because a smaller one would clip the ink.
   const [canvasHeight, setCanvasHeight] = useState(0);
+
+  function growCanvas({ nativeEvent: { layout } }) {
+    if (!isHeightFixed) setCanvasHeight((height) => Math.max(height, layout.height));
+  }
 
   return (
     <View
       role="group"
       aria-label="Signature pad"
       className="flex-1 justify-center overflow-hidden rounded-card bg-white"
-      onLayout={({ nativeEvent: { layout } }) => setCanvasHeight((height) => Math.max(height, layout.height))}
+      onLayout={growCanvas}
       onTouchEnd={Keyboard.dismiss}
     >
       {/* An app cannot disable Android's back gesture, so the canvas starts 32 dp from the screen's edges. */}

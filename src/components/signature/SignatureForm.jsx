@@ -103,6 +103,7 @@ export function SignatureForm({ title, job }) {
       <SignatureArea
         ref={padRef}
         strokes={strokes}
+        isHeightFixed={isTyping}
         hint={strokes.length > 0 && !hasInk ? "A dot isn't a signature" : 'Sign above the line'}
         onChange={draft.setValues}
       />

@@ -131,3 +131,16 @@ test('drawing can neither scroll the screen nor start the back gesture', async (
   expect(screen.UNSAFE_getByType(ScrollView).props.scrollEnabled).toBe(false);
   expect(onSiteScreens.find(({ name }) => name === 'Signature').options.gestureEnabled).toBe(false);
 });
+
+test('typing the name does not move the ink off the pad', async () => {
+  await renderSignature();
+  const area = screen.getByLabelText('Signature pad');
+  const resizeArea = (height) => fireEvent(area, 'layout', { nativeEvent: { layout: { height } } });
+  resizeArea(300);
+
+  // The job's summary is hidden on focus, before the keyboard takes its space.
+  fireEvent(screen.getByLabelText("Signer's name"), 'focus');
+  resizeArea(390);
+
+  expect(area.findAllByType('View').find(({ props }) => props.style?.height)).toHaveStyle({ height: 300 });
+});

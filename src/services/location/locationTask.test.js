@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { buildJob } from '../../../testing/factories';
 import { createSharingPhone } from '../../../testing/locationSharing';
+import { waitUntilIdle } from '../../../testing/syncScenarios';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -119,6 +120,23 @@ describe('with no screen mounted', () => {
     await phone.emitFixAfter(30);
 
     expect(phone.api.pings).toHaveLength(2);
+  });
+
+  test('the task ends only after the sync that its start-up began', async () => {
+    const phone = await createSharingPhone();
+    phone.adapters.appState.setForeground(false);
+    await phone.waitForSync();
+    const resumePull = phone.api.pauseNext('pullChanges');
+    await phone.restart();
+    const onTaskEnd = jest.fn();
+
+    const task = phone.emitFixAfter(1).then(onTaskEnd);
+
+    await waitUntilIdle();
+    expect(onTaskEnd).not.toHaveBeenCalled();
+    resumePull();
+    await task;
+    expect(phone.account.sync.getStatus().isSyncing).toBe(false);
   });
 
   test('pings stay queued and nobody is signed out while the secure store is locked', async () => {
