@@ -1,5 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Keyboard, Modal, View } from 'react-native';
 
 import { Sheet } from './Sheet';
 
@@ -12,6 +12,8 @@ function SiblingSheets({ isFirstVisible }) {
   );
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 test("Android's back button closes the sheet", () => {
   const onClose = jest.fn();
   render(<Sheet isVisible title="Reason" onClose={onClose} />);
@@ -21,20 +23,70 @@ test("Android's back button closes the sheet", () => {
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-test('a sheet waits for an open sibling to close', () => {
-  render(<SiblingSheets isFirstVisible />);
-  expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+test('opening a sheet closes the keyboard that would cover it', () => {
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
 
-  screen.rerender(<SiblingSheets isFirstVisible={false} />);
+  render(<Sheet isVisible title="Reason" />);
 
-  expect(screen.getByText('Second')).toBeOnTheScreen();
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
 });
 
-test('a child sheet opens on top of its parent', () => {
-  render(
-    <Sheet isVisible title="Parent">
-      <Sheet isVisible title="Child" />
-    </Sheet>,
-  );
-  expect(screen.getByText('Child')).toBeOnTheScreen();
+describe('after another sheet', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [
+      'a waiting sheet',
+      <SiblingSheets key="list" isFirstVisible />,
+      <SiblingSheets key="list" isFirstVisible={false} />,
+    ],
+    [
+      'a replacing sheet',
+      <Sheet key="first" isVisible title="First" />,
+      <Sheet key="second" isVisible title="Second" />,
+    ],
+  ])('%s opens only once the dismissal has finished', async (_name, initialElement, nextElement) => {
+    render(initialElement, { wrapper: View });
+    expect(screen.queryByText('Second')).not.toBeOnTheScreen();
+
+    await screen.rerenderAsync(nextElement);
+    expect(screen.queryByText(/First|Second/)).not.toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.getByText('Second')).toBeOnTheScreen();
+  });
+});
+
+describe('a child sheet', () => {
+  function renderNestedSheets(onChildClose) {
+    render(
+      <Sheet isVisible title="Parent">
+        <Sheet isVisible title="Child" onClose={onChildClose} />
+      </Sheet>,
+    );
+  }
+
+  test("shares its parent's modal", () => {
+    renderNestedSheets();
+
+    expect(screen.getByText('Child')).toBeOnTheScreen();
+    expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+  });
+
+  test('hides its parent from screen readers', () => {
+    renderNestedSheets();
+
+    expect(screen.queryByText('Parent')).not.toBeOnTheScreen();
+    expect(screen.getByText('Parent', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test("takes Android's back button", () => {
+    const onChildClose = jest.fn();
+    renderNestedSheets(onChildClose);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(onChildClose).toHaveBeenCalledTimes(1);
+  });
 });
