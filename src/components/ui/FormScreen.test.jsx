@@ -1,28 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, KeyboardAvoidingView, Platform, ScrollView, TextInput } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView, ScrollView, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Button } from './Button';
 import { Footer } from './Footer';
 import { FormHeader } from './FormHeader';
 import { FormScreen } from './FormScreen';
+import { findContainer, fireLayout, SCREEN_FRAME, showKeyboard } from '../../../testing/keyboard';
 import { renderScreen } from '../../../testing/render';
 
-const SCREEN_FRAME = { x: 0, y: 0, width: 390, height: 844 };
-const KEYBOARD_EVENT = { endCoordinates: { screenY: 544, height: 300 } };
-
 const Subject = () => <FormScreen title="Form" footer={<Button label="Save" />} />;
-
-const fireLayout = (element, layout) =>
-  act(async () => fireEvent(element, 'layout', { persist() {}, nativeEvent: { layout } }));
-
-const showKeyboard = () =>
-  act(async () => {
-    if (Platform.OS === 'ios') DeviceEventEmitter.emit('keyboardWillShow', KEYBOARD_EVENT);
-    DeviceEventEmitter.emit('keyboardDidShow', KEYBOARD_EVENT);
-  });
-
-const findContainer = (component) => screen.UNSAFE_getByType(component).findAllByType('View')[0];
 
 test('the header and the footer clear the safe areas', async () => {
   await renderScreen(() => (

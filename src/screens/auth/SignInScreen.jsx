@@ -20,7 +20,7 @@ export function SignInScreen() {
   return (
     <View className="flex-1 bg-header" style={{ paddingTop: insets.top }}>
       <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top - insets.bottom} style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         {/* The form is at the end, so it stays in view when the keyboard shrinks the viewport. */}
         <ScrollView
           ref={scrollRef}
