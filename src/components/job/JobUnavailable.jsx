@@ -28,6 +28,8 @@ const EXPLANATIONS = {
   },
 };
 
+export const getUnavailableTitle = (reason) => EXPLANATIONS[reason].title;
+
 /** Replaces a job's screen. `reason` is `removed`, `cancelled`, `completed` or `unreadable`. */
 export function JobUnavailable({ reason, onRetry }) {
   const navigation = useNavigation();

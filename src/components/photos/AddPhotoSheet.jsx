@@ -11,6 +11,7 @@ import { LIMITS } from '@/domain/limits';
 import { countFreePhotoSlots } from '@/domain/photos';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePhotoSelection } from '@/hooks/usePhotoSelection';
+import { useJobRetention } from '@/hooks/useRetainedJob';
 import { formatCount } from '@/utils/wording';
 
 const DENIAL_NOTICES = {
@@ -30,6 +31,8 @@ export function AddPhotoSheet({ job, onClose }) {
   const isFull = freeCount === 0 && !isAdding;
   const denialNotice = DENIAL_NOTICES[state.deniedSource];
   useAnnouncement(denialNotice?.title ?? state.errorMessage);
+  // Unmounting under the picker would make iOS dismiss the picker instead, and leave this sheet blocking the screen.
+  useJobRetention(true);
 
   return (
     <Sheet

@@ -4,21 +4,28 @@ import { useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAccount } from '@/contexts/SessionContext';
 import { useJobActions } from '@/hooks/useJobActions';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showErrorToast } from '@/utils/toast';
 
-import { CaptionSheet } from './CaptionSheet';
+import { CaptionSheet, getCaptionDraftKey } from './CaptionSheet';
 
 /** The viewer's caption and delete buttons, with their sheets. */
 export function PhotoActions({ jobId, photo }) {
+  const { drafts } = useAccount();
   const { deletePhoto } = useJobActions();
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
 
   async function confirmDeletion() {
     closeSheet();
-    await deletePhoto(jobId, photo.id).catch((error) => showErrorToast(getSaveErrorMessage(error)));
+    try {
+      await deletePhoto(jobId, photo.id);
+      await drafts.delete(getCaptionDraftKey(photo));
+    } catch (error) {
+      showErrorToast(getSaveErrorMessage(error));
+    }
   }
 
   return (

@@ -1,14 +1,25 @@
 import { useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFocusedInputScroll } from '@/hooks/useFocusedInputScroll';
 
+import { Banner } from './Banner';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Footer } from './Footer';
 import { FormHeader } from './FormHeader';
 
 const BACKGROUND_CLASSES = { surface: 'bg-surface', background: 'bg-background' };
+
+function FormWarning({ title, message }) {
+  useAnnouncement(`${title}. ${message}`);
+  return (
+    <View className="px-4 pt-3">
+      <Banner tone="danger" title={title} message={message} />
+    </View>
+  );
+}
 
 /**
  * A header, scrolling content and a `footer` that stays above the keyboard.
@@ -37,6 +48,7 @@ export function FormScreen({
       {/* An edge-to-edge Android window does not resize for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={{ flex: 1 }}>
         {header}
+        {draft?.warning && <FormWarning {...draft.warning} />}
         <ScrollView
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"

@@ -76,7 +76,7 @@ function DocumentContent({ job, documentId: requestedId, kind = 'invoice' }) {
 export function DocumentScreen({ route }) {
   const { jobId, documentId, kind } = route.params;
   return (
-    <JobGuard jobId={jobId} title={TITLE} isStatusAllowed={() => true}>
+    <JobGuard jobId={jobId} title={TITLE} isStatusAllowed={() => true} isStatusEditable={isBillableStatus}>
       {(job) => <DocumentContent key={`${jobId}:${documentId}`} job={job} documentId={documentId} kind={kind} />}
     </JobGuard>
   );

@@ -12,8 +12,8 @@ import { Button } from '@/components/ui/Button';
 import { Footer } from '@/components/ui/Footer';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { useJob } from '@/hooks/useJob';
 import { useMarkJobSeen } from '@/hooks/useMarkJobSeen';
+import { JobRetentionContext, useRetainedJob } from '@/hooks/useRetainedJob';
 
 const TITLE_SCROLL_OFFSET = 40;
 
@@ -48,10 +48,16 @@ function JobDetail({ job, onReport }) {
 
 export function JobDetailScreen({ navigation, route }) {
   const { jobId } = route.params;
-  const { job, isLoading, isError, refetch } = useJob(jobId);
+  const { job, retention, isLoading, isError, refetch } = useRetainedJob(jobId);
   useMarkJobSeen(job);
 
-  if (job) return <JobDetail key={jobId} job={job} onReport={() => navigation.navigate('ProgressReport', { jobId })} />;
+  if (job) {
+    return (
+      <JobRetentionContext value={retention}>
+        <JobDetail key={jobId} job={job} onReport={() => navigation.navigate('ProgressReport', { jobId })} />
+      </JobRetentionContext>
+    );
+  }
   return (
     <View className="flex-1 bg-background">
       <JobTopBar job={null} />

@@ -54,7 +54,12 @@ export function JobFormScreen({ route }) {
   const { jobId, followUpOfJobId } = route.params;
   if (followUpOfJobId) {
     return (
-      <JobGuard jobId={followUpOfJobId} title={FOLLOW_UP_TITLE} isStatusAllowed={() => true}>
+      <JobGuard
+        jobId={followUpOfJobId}
+        title={FOLLOW_UP_TITLE}
+        isStatusAllowed={() => true}
+        retainedMessage="You can still save this follow-up."
+      >
         {(job) => <FollowUpForm job={job} onClose={goBack} />}
       </JobGuard>
     );

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenStatusBar } from '@/components/ui/ScreenStatusBar';
 import { Text } from '@/components/ui/Text';
 import { useGoBack } from '@/hooks/useGoBack';
-import { useJob } from '@/hooks/useJob';
+import { JobRetentionContext, useRetainedJob } from '@/hooks/useRetainedJob';
 
 /** Follows the selected photo by id. When it is deleted, the photo that takes its index is selected. */
 function useSelectedIndex(photos, initialPhotoId) {
@@ -31,7 +31,7 @@ function useSelectedIndex(photos, initialPhotoId) {
 export function PhotoViewerScreen({ route: { params } }) {
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
-  const { job, isLoading } = useJob(params.jobId);
+  const { job, retention, isLoading } = useRetainedJob(params.jobId);
   const photos = job?.photos ?? [];
   const [index, stepIndex] = useSelectedIndex(photos, params.photoId);
   const photo = photos[index];
@@ -46,16 +46,13 @@ export function PhotoViewerScreen({ route: { params } }) {
       <ScreenStatusBar style="light" />
       <View className="bg-header" style={{ paddingTop: insets.top }}>
         <View className="min-h-[60px] flex-row items-center gap-1 px-1.5">
-          <IconButton
-            icon={X}
-            label="Close"
-            variant="plainHeader"
-            onPress={goBack}
-          />
+          <IconButton icon={X} label="Close" variant="plainHeader" onPress={goBack} />
           <Text role="heading" variant="subheading" color="onHeader" numberOfLines={1} className="flex-1">
             {photo ? `Photo ${index + 1} of ${photos.length}` : 'Photo'}
           </Text>
-          {photo && job.isActive && <PhotoActions key={photo.id} jobId={job.id} photo={photo} />}
+          <JobRetentionContext value={retention}>
+            {photo && job.isActive && <PhotoActions key={photo.id} jobId={job.id} photo={photo} />}
+          </JobRetentionContext>
         </View>
       </View>
       {photo && (

@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { PhotoViewerScreen } from './PhotoViewerScreen';
 import { buildJob, buildPhoto } from '../../../testing/factories';
+import { pressButton } from '../../../testing/interactions';
 import { createStubMediaAdapters } from '../../../testing/media';
 import { renderScreen } from '../../../testing/render';
 
@@ -26,13 +27,11 @@ async function renderViewer({
   return { ...environment, listCaptions };
 }
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
-
 test('the arrows step through the photos', async () => {
   await renderViewer();
   expect(screen.getByRole('button', { name: 'Next photo' })).toBeDisabled();
 
-  pressButton('Previous photo');
+  await pressButton('Previous photo');
 
   expect(await screen.findByText('Before')).toBeOnTheScreen();
 });
@@ -50,19 +49,32 @@ test('a swipe to the right shows the previous photo', async () => {
 test.each(['Save caption', 'Dismiss'])('%s stores the typed caption', async (buttonName) => {
   const { listCaptions } = await renderViewer();
 
-  pressButton('Edit caption');
+  await pressButton('Edit caption');
   fireEvent.changeText(screen.getByLabelText('Caption'), ' New valve ');
-  pressButton(buttonName);
+  await pressButton(buttonName);
 
   await screen.findByText('New valve');
   expect(await listCaptions()).toEqual(['Before', 'New valve']);
 });
 
+test('Cancel asks before it discards a typed caption', async () => {
+  const { listCaptions, account } = await renderViewer();
+  await pressButton('Edit caption');
+  fireEvent.changeText(screen.getByLabelText('Caption'), 'New valve');
+
+  await pressButton('Cancel');
+  await pressButton('Discard');
+
+  expect(screen.queryByLabelText('Caption')).not.toBeOnTheScreen();
+  expect(await listCaptions()).toEqual(['Before', 'After']);
+  expect(await account.countUnsavedWork()).toMatchObject({ draftCount: 0 });
+});
+
 test('deleting a photo shows its neighbor', async () => {
   const { listCaptions } = await renderViewer();
 
-  pressButton('Delete photo');
-  pressButton('Delete');
+  await pressButton('Delete photo');
+  await pressButton('Delete');
 
   await screen.findByText('Photo 1 of 1');
   expect(await listCaptions()).toEqual(['Before']);
@@ -71,8 +83,8 @@ test('deleting a photo shows its neighbor', async () => {
 test('deleting the only photo closes the viewer', async () => {
   const { navigation } = await renderViewer({ captions: ['Before'] });
 
-  pressButton('Delete photo');
-  pressButton('Delete');
+  await pressButton('Delete photo');
+  await pressButton('Delete');
 
   await waitFor(() => expect(navigation.getCurrentRoute().name).toBe('Tabs'));
 });

@@ -123,7 +123,7 @@ describe('unsaved input', () => {
 test.each([
   [{ status: 'cancelled' }, 'This job was cancelled'],
   [{ assigneeId: null }, 'This job is no longer yours'],
-])('the open form gives way when the office sets %j', async (changes, expectedTitle) => {
+])('an unchanged form gives way when the office sets %j', async (changes, expectedTitle) => {
   const { api, job } = await renderReportForm();
 
   await act(async () => api.updateJob(job.id, changes));
