@@ -1,9 +1,11 @@
 import { isEntryDue } from './backoff';
-import { isUploadEntry } from './entries';
+import { isUploadEntry, toWireEntry } from './entries';
 import { LIMITS } from '../limits';
 
 // About 5 seconds at 200 kbit/s, so that a batch fits the request timeout on a weak connection.
 const MAX_BATCH_CHARACTERS = 128 * 1024;
+// About 7 seconds at 20 kbit/s. A batch that timed out would otherwise be resent whole, and time out again.
+const MAX_BATCH_CHARACTERS_AFTER_TIMEOUT = 16 * 1024;
 
 function selectSendableEntries(pendingEntries, deviceTimeMs) {
   const blockedJobIds = new Set();
@@ -16,11 +18,14 @@ function selectSendableEntries(pendingEntries, deviceTimeMs) {
 
 /** Selects the next batch in order. An entry in backoff blocks the later entries of its own job, and no others. */
 export function selectPushBatch(pendingEntries, deviceTimeMs) {
+  const entries = selectSendableEntries(pendingEntries, deviceTimeMs);
+  const maxCharacterCount =
+    entries[0]?.lastError === 'timeout' ? MAX_BATCH_CHARACTERS_AFTER_TIMEOUT : MAX_BATCH_CHARACTERS;
   const batch = [];
   let characterCount = 0;
-  for (const entry of selectSendableEntries(pendingEntries, deviceTimeMs)) {
-    characterCount += JSON.stringify(entry.payload).length;
-    if (batch.length === LIMITS.outboxBatchSize || (batch.length > 0 && characterCount > MAX_BATCH_CHARACTERS)) break;
+  for (const entry of entries) {
+    characterCount += JSON.stringify(toWireEntry(entry)).length;
+    if (batch.length === LIMITS.outboxBatchSize || (batch.length > 0 && characterCount > maxCharacterCount)) break;
     batch.push(entry);
   }
   return batch;

@@ -5,7 +5,7 @@ const READY_TIMEOUT_MS = 10_000;
 // The server sends a heartbeat every 30 seconds.
 const HEARTBEAT_TIMEOUT_MS = 75_000;
 
-/** Keeps the event socket open, reconnecting with jitter, and returns the function that closes it for good. */
+/** Keeps the event socket open, reconnecting with jitter, and returns the function that closes it permanently. */
 export function startEventSocket({ api, tokens, onEvent }) {
   let isStopped = false;
   let failureCount = 0;

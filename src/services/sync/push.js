@@ -19,7 +19,7 @@ async function sendBatch({ api, store }, entries) {
 
 /**
  * Sends the due entries in batches until none is left, or until a failure that would affect every batch.
- * Resolves to whether every request succeeded. A 412 counts no attempt: the pull that follows sees the new epoch.
+ * Resolves to false if an attempt failed. A 412 is no failure: the pull that follows sees the new epoch and resends.
  */
 export async function pushEntries(context) {
   const { store, clock, connectivity } = context;
@@ -34,7 +34,7 @@ export async function pushEntries(context) {
     try {
       await sendBatch(context, batch);
     } catch (error) {
-      if (isEpochMismatch(error)) return false;
+      if (isEpochMismatch(error)) return hasSucceeded;
       if (!shouldCountAttempt(error, connectivity)) throw error;
       if (mayBeCausedByOneEntry(error) && batch.length > 1) {
         maxBatchSize = Math.ceil(batch.length / 2);

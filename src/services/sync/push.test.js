@@ -102,3 +102,44 @@ test('a backlog above the batch limit is sent in order', async () => {
   expect(phone.api.listCalls('pushOutbox').map(([, batch]) => batch.entries.length)).toEqual([200, 200, 50]);
   expect(phone.api.entries.map(({ payload }) => payload.fieldKey)).toEqual(fieldKeys);
 });
+
+test('a backlog that a slow connection cannot carry in one request is sent in smaller batches', async () => {
+  const { phone, jobId } = await createPhoneWithJob({ isOnline: false });
+  const { pushOutbox } = phone.api;
+  phone.api.pushOutbox = (accessToken, batch) => {
+    const bytesPerTimeout = 25_000;
+    if (JSON.stringify(batch).length > bytesPerTimeout) phone.api.failNext('pushOutbox', 'timeout');
+    return pushOutbox(accessToken, batch);
+  };
+  for (let index = 0; index < 60; index += 1) await phone.account.actions.addNote(jobId, 'x'.repeat(1000));
+
+  await reconnect(phone);
+  await phone.account.sync.syncNow();
+
+  expect(phone.api.getJob(jobId).reports).toHaveLength(60);
+});
+
+test('a sync whose push failed is reported as failed, also if its pull delivered a change', async () => {
+  const { phone, jobId } = await failNote(1);
+  phone.adapters.appState.setForeground(false);
+  phone.api.updateJob(jobId, { customerName: 'Harbour Dental' });
+  phone.api.failNext('pushOutbox', 503);
+
+  expect(await phone.account.sync.syncNow()).toBe(false);
+});
+
+test('a sync that resends after a restore from backup succeeds', async () => {
+  const { phone } = await failNote(1);
+  phone.adapters.appState.setForeground(false);
+  const restoreBackup = phone.api.createBackup();
+  restoreBackup();
+
+  expect(await phone.account.sync.syncNow()).toBe(true);
+  expect(phone.account.sync.getStatus().pendingCount).toBe(0);
+});
+
+test("a captive portal's reply takes nothing out of the outbox", async () => {
+  const { phone, jobId } = await failNote(1, 'unexpected_reply');
+
+  expect(await phone.account.jobs.getJob(jobId)).toMatchObject({ pendingCount: 1 });
+});

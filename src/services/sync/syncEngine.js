@@ -18,9 +18,9 @@ function logUnexpectedError(error) {
 }
 
 async function runPasses(context) {
-  let hasPushed = false;
+  let hasPushed = true;
   for (let passCount = 0; passCount < MAX_PASS_COUNT; passCount += 1) {
-    hasPushed = await pushEntries(context);
+    if (!(await pushEntries(context))) hasPushed = false;
     if (!(await pullChanges(context))) break;
   }
   await pruneLocalData(context);
