@@ -11,17 +11,24 @@ const MAX_TOWN_SUGGESTION_COUNT = 6;
 
 const foldCase = (text) => text.trim().toUpperCase();
 
+/** Returns the values that the postcode rules below read and change. */
+export function toLocationValues(job) {
+  return {
+    postcode: job.postcode ?? '',
+    town: job.town ?? '',
+    // The origin of `town`: 'job', 'lookup' or 'typed'.
+    townSource: 'job',
+    coordinates: hasCoordinates(job) ? { lat: job.lat, lng: job.lng } : null,
+  };
+}
+
 /** Returns the values of the job form for `job`, which may be partial. Texts are never null. */
 export function toFormValues(job) {
   return {
     customerName: job.customerName ?? '',
     contactPhone: job.contactPhone ?? '',
     contactEmail: job.contactEmail ?? '',
-    postcode: job.postcode ?? '',
-    town: job.town ?? '',
-    // Who filled `town`: 'job', 'lookup' or 'worker'.
-    townSource: 'job',
-    coordinates: hasCoordinates(job) ? { lat: job.lat, lng: job.lng } : null,
+    ...toLocationValues(job),
     address: job.address ?? '',
     description: job.description ?? '',
     scheduledStart: job.scheduledStart,
@@ -91,20 +98,20 @@ export function chooseTown({ town, lat, lng }) {
 const findTown = (lookup, name) => lookup.towns.find(({ town }) => foldCase(town) === foldCase(name));
 
 /**
- * Fills the coordinates from a postcode lookup, and the town unless the worker typed one. Among several towns it
- * leaves the choice to the worker, because the postcode data marks none as the main one.
+ * Fills the coordinates from a postcode lookup, and the town unless the user typed one. Among several towns it
+ * leaves the choice to the user, because the postcode data marks none as the main one.
  */
 export function applyPostcodeLookup(values, lookup) {
   const match = findTown(lookup, values.town);
   const changes = chooseTown(match ?? lookup);
-  if (values.townSource === 'worker' && !isBlank(values.town)) return { coordinates: changes.coordinates };
+  if (values.townSource === 'typed' && !isBlank(values.town)) return { coordinates: changes.coordinates };
   return match || lookup.towns.length === 1 ? changes : { ...changes, town: '' };
 }
 
 /** Typing the name of one of the postcode's towns moves the coordinates to it. `lookup` may be undefined. */
 export function typeTown(town, lookup) {
   const match = lookup && findTown(lookup, town);
-  return { ...(match && chooseTown(match)), town, townSource: 'worker' };
+  return { ...(match && chooseTown(match)), town, townSource: 'typed' };
 }
 
 /** Returns a few towns to offer. A postcode can have over a hundred, so typing narrows them. */

@@ -70,20 +70,20 @@ describe('applyPostcodeLookup', () => {
   });
 
   test('keeps a typed town and uses its coordinates', () => {
-    const values = { ...BLANK_VALUES, town: 'wootton ', townSource: 'worker' };
+    const values = { ...BLANK_VALUES, town: 'wootton ', townSource: 'typed' };
 
     expect(applyPostcodeLookup(values, AMBIGUOUS_LOOKUP)).toEqual({ coordinates: { lat: 51.7, lng: -1.31 } });
   });
 
   test('fills a town that was typed and deleted again', () => {
-    expect(applyPostcodeLookup({ ...BLANK_VALUES, townSource: 'worker' }, LOOKUP).town).toBe('Oxford');
+    expect(applyPostcodeLookup({ ...BLANK_VALUES, townSource: 'typed' }, LOOKUP).town).toBe('Oxford');
   });
 });
 
 test("typing one of the postcode's towns moves the coordinates to it", () => {
   expect(typeTown('wootton', AMBIGUOUS_LOOKUP)).toEqual({
     town: 'wootton',
-    townSource: 'worker',
+    townSource: 'typed',
     coordinates: { lat: 51.7, lng: -1.31 },
   });
 });

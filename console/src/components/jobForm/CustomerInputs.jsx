@@ -13,8 +13,14 @@ export function CustomerInputs({ form, townLookup }) {
       <TextInput label="Phone" type="tel" className="sm:col-span-2" {...getProps('contactPhone')} />
       <TextInput label="Email" type="email" className="sm:col-span-2" {...getProps('contactEmail')} />
       <TextInput label="Street address" required className="sm:col-span-2" {...getProps('address')} />
-      <TextInput label="Postcode" hint={townLookup.hint} className="sm:col-span-2" {...getProps('postcode')} />
-      <TextInput label="Town" list={townListId} className="sm:col-span-2" {...getProps('town')} />
+      <TextInput label="Postcode" className="sm:col-span-2" {...getProps('postcode')} {...townLookup.postcodeProps} />
+      <TextInput
+        label="Town"
+        list={townListId}
+        className="sm:col-span-2"
+        {...getProps('town')}
+        {...townLookup.townProps}
+      />
       <datalist id={townListId}>
         {townLookup.townNames.map((townName) => (
           <option key={townName} value={townName} />

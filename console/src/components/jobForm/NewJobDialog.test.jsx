@@ -8,6 +8,8 @@ import { createProblem, stubApi } from '../../../testing/stubApi';
 
 const marco = createTeamMember({ displayName: 'Marco Ortiz' });
 const BEVERLY_HILLS = { town: 'Beverly Hills', lat: 34.09, lng: -118.41 };
+const OXFORD = { town: 'Oxford', lat: 51.75, lng: -1.26 };
+const WOOTTON = { town: 'Wootton', lat: 51.71, lng: -1.31 };
 
 async function renderForm() {
   const handlers = {
@@ -17,6 +19,7 @@ async function renderForm() {
     }),
     'GET /dispatch/field-definitions': { fieldDefinitions: [{ key: 'pressure', label: 'Pressure', type: 'number' }] },
     'GET /geo/postcode/90210': { ...BEVERLY_HILLS, towns: [BEVERLY_HILLS] },
+    'GET /geo/postcode/OX1': { ...OXFORD, towns: [OXFORD, WOOTTON] },
     'POST /dispatch/jobs': ({ body }) => createDispatchJob(body),
   };
   const requests = stubApi(handlers);
@@ -64,6 +67,28 @@ test('a postcode fills the town and the coordinates', async () => {
   await submitForm();
 
   await waitFor(() => expect(listCreatedJobs()).toEqual([expect.objectContaining(BEVERLY_HILLS)]));
+});
+
+test('a corrected postcode drops the town of the mistyped one', async () => {
+  await renderForm();
+  fillInputs({ Postcode: '90210' });
+  await screen.findByDisplayValue('Beverly Hills', {}, { timeout: 10_000 });
+
+  fillInputs({ Postcode: '99999' });
+
+  expect(screen.getByLabelText('Town').value).toBe('');
+});
+
+test('a postcode with several towns leaves the choice to the dispatcher', async () => {
+  const { submitForm, listCreatedJobs } = await renderForm();
+  fillInputs({ ...REQUIRED_VALUES, Postcode: 'OX1' });
+  await screen.findByText(/covers 2 towns/, {}, { timeout: 10_000 });
+  expect(screen.getByLabelText('Town').value).toBe('');
+
+  fillInputs({ Town: 'Wootton' });
+  await submitForm();
+
+  await waitFor(() => expect(listCreatedJobs()).toEqual([expect.objectContaining(WOOTTON)]));
 });
 
 test('an incomplete form is not sent, and its first error gets the focus', async () => {

@@ -1,15 +1,17 @@
 import { isCalendarDate } from '@/domain/fields';
 import { validateJobDetails } from '@/domain/jobDetails';
+import { toLocationValues } from '@/domain/jobForm';
 import { trimToNull } from '@/domain/text';
 import { getClockTime, getDay, getInstant } from '@console/utils/zonedTime';
 
 const OPTIONAL_TEXT_KEYS = ['contactPhone', 'contactEmail', 'postcode', 'town'];
 const TEXT_KEYS = ['customerName', 'address', 'description', ...OPTIONAL_TEXT_KEYS];
 
-/** Converts a job, or part of one, to the strings that the form's controls hold. */
+/** Converts a job, or part of one, to the form's values. */
 export function createFormValues(job, timeZone) {
   return {
     ...Object.fromEntries(TEXT_KEYS.map((key) => [key, job[key] ?? ''])),
+    ...toLocationValues(job),
     assigneeId: job.assigneeId ?? '',
     day: getDay(job.scheduledStart, timeZone),
     clockTime: getClockTime(job.scheduledStart, timeZone),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { getFieldErrors } from '@console/api/errors';
 import { useOrganization } from '@console/hooks/useOrganization';
@@ -15,19 +15,20 @@ export function useJobForm(job, requestError) {
   const formErrors = getFormErrors(values, timeZone);
   const errors = { ...getFieldErrors(requestError), ...(isValidated && formErrors) };
   const editedProperties = getEditedProperties(values, initialValues, timeZone);
-  const setValue = (key, value) => setValues((current) => ({ ...current, [key]: value }));
+  const mergeValues = useCallback((getChanges) => setValues((current) => ({ ...current, ...getChanges(current) })), []);
 
   return {
     values,
+    initialValues,
     errors,
     editedProperties,
     properties: parseFormValues(values, timeZone),
     isDirty: Object.keys(editedProperties).length > 0,
-    setValue,
+    mergeValues,
     getControlProps: (key) => ({
       value: values[key],
       error: errors[key],
-      onValueChange: (value) => setValue(key, value),
+      onValueChange: (value) => mergeValues(() => ({ [key]: value })),
     }),
     /** Returns whether the properties in `keys`, by default all of them, are valid. */
     checkValidity(keys = Object.keys(formErrors)) {

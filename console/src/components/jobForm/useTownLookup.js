@@ -1,28 +1,34 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect } from 'react';
 
+import { applyPostcodeLookup, changePostcode, typeTown } from '@/domain/jobForm';
 import { getErrorStatus } from '@console/api/errors';
 import { usePostcodeLookup } from '@console/hooks/usePostcodeLookup';
 
-/** Looks up an edited postcode and fills the form's town, unless the dispatcher typed one. */
-export function useTownLookup(form) {
-  const { lookup, error } = usePostcodeLookup(form.editedProperties.postcode ?? '');
-  const filledTownRef = useRef(form.values.town);
+function getPostcodeHint(error) {
+  if (!error) return undefined;
+  return getErrorStatus(error) === 404 ? 'Not found, so the job gets no map pin.' : 'Lookup is unavailable.';
+}
 
-  const fillTown = useEffectEvent((town) => {
-    if (form.values.town !== '' && form.values.town !== filledTownRef.current) return;
-    filledTownRef.current = town;
-    form.setValue('town', town);
-  });
+/** Looks up an edited postcode, and fills the form's town and coordinates by the same rules as the phone. */
+export function useTownLookup({ values, initialValues, editedProperties, mergeValues }) {
+  const { lookup, error } = usePostcodeLookup(editedProperties.postcode ?? '');
+  const townNames = lookup?.towns.map(({ town }) => town) ?? [];
+  const isLookupUnapplied = lookup !== undefined && values.coordinates === null;
+
   useEffect(() => {
-    if (lookup) fillTown(lookup.town);
-  }, [lookup]);
+    if (isLookupUnapplied) mergeValues((current) => applyPostcodeLookup(current, lookup));
+  }, [isLookupUnapplied, lookup, mergeValues]);
 
-  const towns = lookup?.towns ?? [];
-  const match = towns.find(({ town }) => town === form.properties.town) ?? lookup;
   return {
-    townNames: towns.map(({ town }) => town),
-    hint:
-      error && (getErrorStatus(error) === 404 ? 'Not found, so the job gets no map pin.' : 'Lookup is unavailable.'),
-    coordinates: { lat: match?.lat ?? null, lng: match?.lng ?? null },
+    townNames,
+    coordinates: values.coordinates,
+    postcodeProps: {
+      hint: getPostcodeHint(error),
+      onValueChange: (postcode) => mergeValues((current) => changePostcode(current, postcode, initialValues)),
+    },
+    townProps: {
+      hint: townNames.length > 1 ? `This postcode covers ${townNames.length} towns.` : undefined,
+      onValueChange: (town) => mergeValues(() => typeTown(town, lookup)),
+    },
   };
 }
