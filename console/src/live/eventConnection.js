@@ -1,23 +1,25 @@
+import { getReconnectDelayMs } from '@/domain/outbox/backoff';
+
 const UNAUTHORIZED_CLOSE_CODE = 4401;
-const INITIAL_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 15_000;
+// A dispatcher is watching, so the delay stops growing at 16 s.
+const MAX_COUNTED_FAILURES = 3;
 const CONNECT_TIMEOUT_MS = 10_000;
 // The server sends a heartbeat every 30 s, so this timeout means that two were missed.
 const IDLE_TIMEOUT_MS = 70_000;
 
 /**
- * Keeps a WebSocket to `/events` open, reconnecting with exponential backoff.
+ * Keeps a WebSocket to `/events` open, reconnecting with exponential backoff and jitter.
  *
  * @param {object} listeners
  * @param {(event: import('@/services/api/schema').components['schemas']['Event']) => void} listeners.onEvent
  * @param {() => void} listeners.onDisconnect
  * @param {() => void} listeners.onUnauthorized Called instead of reconnecting when the session is invalid.
- * @returns {() => void} Closes the connection for good.
+ * @returns {() => void} Closes the connection permanently.
  */
 export function openEventConnection({ onEvent, onDisconnect, onUnauthorized }) {
   let socket = null;
   let timer;
-  let retryDelayMs = INITIAL_RETRY_DELAY_MS;
+  let failureCount = 0;
 
   function scheduleTimer(callback, delayMs) {
     clearTimeout(timer);
@@ -37,7 +39,7 @@ export function openEventConnection({ onEvent, onDisconnect, onUnauthorized }) {
     closeSocket();
     socket = new WebSocket(`${location.origin.replace(/^http/, 'ws')}/events`);
     socket.onmessage = ({ data }) => {
-      retryDelayMs = INITIAL_RETRY_DELAY_MS;
+      failureCount = 0;
       scheduleTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
       onEvent(JSON.parse(data));
     };
@@ -53,8 +55,8 @@ export function openEventConnection({ onEvent, onDisconnect, onUnauthorized }) {
   function scheduleReconnect() {
     closeSocket();
     onDisconnect();
-    scheduleTimer(openSocket, retryDelayMs);
-    retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    scheduleTimer(openSocket, getReconnectDelayMs(failureCount, Math.random()));
+    failureCount = Math.min(failureCount + 1, MAX_COUNTED_FAILURES);
   }
 
   function closeConnection() {

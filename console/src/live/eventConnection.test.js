@@ -12,7 +12,10 @@ beforeEach(() => {
   closeConnection = openEventConnection(listeners);
 });
 
-afterEach(() => closeConnection());
+afterEach(() => {
+  closeConnection();
+  jest.restoreAllMocks();
+});
 
 test('delivers parsed events', () => {
   sockets[0].receiveEvent({ type: 'job', jobId: 'job-1' });
@@ -20,12 +23,16 @@ test('delivers parsed events', () => {
   expect(listeners.onEvent).toHaveBeenCalledWith({ type: 'job', jobId: 'job-1' });
 });
 
-test('reconnects with a doubling delay', () => {
+test.each([
+  [0, 1_000],
+  [1, 4_000],
+])('with a jitter of %d, the second reconnect waits %d ms', (jitter, expectedDelayMs) => {
+  jest.spyOn(Math, 'random').mockReturnValue(jitter);
   sockets[0].receiveClose();
-  jest.advanceTimersByTime(1_000);
+  jest.advanceTimersToNextTimer();
   sockets[1].receiveClose();
 
-  jest.advanceTimersByTime(1_999);
+  jest.advanceTimersByTime(expectedDelayMs - 1);
   expect(sockets).toHaveLength(2);
   jest.advanceTimersByTime(1);
   expect(sockets).toHaveLength(3);
