@@ -96,6 +96,14 @@ test('an edit sends only what was edited, even if the worker changed the job mea
   expect(listBodies('PATCH')).toEqual([{ contactPhone: '555-0142' }]);
 });
 
+test('the contact links hold only the number to dial and the address to write to', async () => {
+  await renderJob({ contactPhone: '310-555-0142 ext. 12', contactEmail: 'sam@example.com?cc=x' });
+
+  const links = getCard('Details').getAllByRole('link', { name: /0142|sam@/ });
+
+  expect(links.map(({ href }) => href)).toEqual(['tel:3105550142', 'mailto:sam@example.com%3Fcc%3Dx']);
+});
+
 test('a dispatcher can require a signature', async () => {
   const { user, listBodies } = await renderJob();
   await user.click(screen.getByRole('button', { name: 'Edit fields' }));

@@ -2,6 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
+import { Platform } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { useAdapters } from '@/contexts/ServicesContext';
@@ -11,7 +12,7 @@ import {
   createEmailUrl,
   createTextUrl,
   getDialableNumber,
-} from '@/utils/contactUrls';
+} from '@/domain/contactUrls';
 import { showErrorToast } from '@/utils/toast';
 
 const hasPhoneNumber = (job) => getDialableNumber(job.contactPhone) !== '';
@@ -36,7 +37,7 @@ const CONTACT_ACTIONS = {
     icon: Navigation,
     verb: 'Navigate to',
     appName: 'maps',
-    createUrl: createDirectionsUrl,
+    createUrl: (job) => createDirectionsUrl(job, Platform.OS),
     isAvailable: () => true,
   },
 };

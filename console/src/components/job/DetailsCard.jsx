@@ -1,5 +1,6 @@
 import { Link } from 'react-router';
 
+import { createCallUrl, createEmailUrl, getDialableNumber } from '@/domain/contactUrls';
 import { calculateMinutesOnSite } from '@/domain/timeOnSite';
 import { formatDuration } from '@/utils/dateFormats';
 import { Card } from '@console/components/ui';
@@ -36,8 +37,11 @@ export function DetailsCard({ job }) {
         details={[
           ['Scheduled', scheduleLink],
           ['Address', formatAddress(job)],
-          contactPhone && ['Phone', renderLink(`tel:${encodeURIComponent(contactPhone)}`, contactPhone)],
-          contactEmail && ['Email', renderLink(`mailto:${contactEmail}`, contactEmail)],
+          contactPhone && [
+            'Phone',
+            getDialableNumber(contactPhone) ? renderLink(createCallUrl(job), contactPhone) : contactPhone,
+          ],
+          contactEmail && ['Email', renderLink(createEmailUrl(job), contactEmail)],
           job.description && ['Description', job.description],
           minutesOnSite !== null && ['Time on site', formatDuration(minutesOnSite)],
           job.completedAt && ['Completed', formatDateTime(job.completedAt)],

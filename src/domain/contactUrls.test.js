@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 import { createDirectionsUrl, createEmailUrl, getDialableNumber } from './contactUrls';
 
 test.each([
@@ -15,9 +13,14 @@ test.each([
   expect(getDialableNumber(phoneText)).toBe(expectedNumber);
 });
 
-test("directions open the platform's maps app with the escaped street address", () => {
-  const expectedPrefix = { ios: 'maps://?daddr=', android: 'geo:0,0?q=' }[Platform.OS];
-  const url = createDirectionsUrl({ address: '4 Oak & Elm #2', town: null, postcode: '90210', lat: 34, lng: -118 });
+test.each([
+  ['ios', 'maps://?daddr='],
+  ['android', 'geo:0,0?q='],
+])('directions open the maps app of %s with the escaped street address', (platform, expectedPrefix) => {
+  const url = createDirectionsUrl(
+    { address: '4 Oak & Elm #2', town: null, postcode: '90210', lat: 34, lng: -118 },
+    platform,
+  );
   expect(url).toBe(`${expectedPrefix}4%20Oak%20%26%20Elm%20%232%2C%2090210`);
 });
 

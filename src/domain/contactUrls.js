@@ -1,5 +1,3 @@
-import { Platform } from 'react-native';
-
 /** Returns the first number in `phoneText`, without a note such as "ext. 12", or an empty string. */
 export function getDialableNumber(phoneText) {
   const [number = ''] = phoneText?.match(/\+?\(?\d[\d\s().-]*/) ?? [];
@@ -13,7 +11,7 @@ export const createTextUrl = (job) => `sms:${getDialableNumber(job.contactPhone)
 export const createEmailUrl = (job) => `mailto:${encodeURIComponent(job.contactEmail).replace('%40', '@')}`;
 
 /** Uses the street address, because a job's coordinates may be only the center of its postcode. */
-export function createDirectionsUrl({ address, town, postcode }) {
+export function createDirectionsUrl({ address, town, postcode }, platform) {
   const destination = encodeURIComponent([address, town, postcode].filter(Boolean).join(', '));
-  return Platform.OS === 'ios' ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
+  return platform === 'ios' ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;
 }
