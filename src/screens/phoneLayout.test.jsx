@@ -118,10 +118,7 @@ describe('the keyboard', () => {
 });
 
 describe('at 200% font scale', () => {
-  afterEach(() => jest.useRealTimers());
   beforeEach(() => {
-    // The map's card strip would otherwise update in a timer, outside act().
-    jest.useFakeTimers();
     loadStyles();
     const size = { width: SCREEN_FRAME.width, height: SCREEN_FRAME.height, scale: 3, fontScale: FONT_SCALE };
     Dimensions.set({ window: size, screen: size });
@@ -157,5 +154,7 @@ describe('at 200% font scale', () => {
         .map(({ props }) => props.children),
     ).toEqual([]);
     expect(texts.filter(isClipped).map(({ props }) => props.children)).toEqual([]);
+    // The map's card strip updates in a timer, which could fire outside act() before the automatic cleanup.
+    screen.unmount();
   });
 });
