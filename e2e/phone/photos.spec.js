@@ -67,6 +67,8 @@ test('photos captioned and deleted offline survive a restart and reach the offic
   await expect(page.getByText('Photo 1 of 1')).toBeVisible();
   await getButton(page, 'Add caption').click();
   await page.getByLabel('Caption', { exact: true }).fill('New valve');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save caption').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.restart();
