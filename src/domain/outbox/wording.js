@@ -57,12 +57,16 @@ function describeValue(value, definition) {
 }
 
 function describeLostFieldValue(entry, { job, fieldDefinitions }) {
-  const { fieldKey, value } = entry.payload;
+  const { fieldKey, value, updatedAt } = entry.payload;
   const definition = findDefinition(fieldDefinitions, fieldKey);
-  const currentValue = findFieldValue(job, fieldKey)?.value ?? null;
+  const storedValue = findFieldValue(job, fieldKey);
+  const currentValue = storedValue?.value ?? null;
+  // The winning value arrives with the pull that follows the rejection. Until then the stored value is an older one.
+  const isWinnerStored = Date.parse(storedValue?.updatedAt) >= Date.parse(updatedAt);
+  const outcome = isWinnerStored ? `; it is now ${describeValue(currentValue, definition)}` : '';
   return {
     title: `The office changed ${describeEntry(entry, fieldDefinitions)} later`,
-    message: `Yours was ${describeValue(value, definition)}; it is now ${describeValue(currentValue, definition)}.`,
+    message: `Yours was ${describeValue(value, definition)}${outcome}.`,
     canResend: job.isActive && currentValue !== value,
   };
 }
