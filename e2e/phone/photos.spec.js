@@ -19,9 +19,8 @@ test('acceptance 11: a job with 10 photos refuses another', async ({ server, com
   await uploadPhotos({ server, worker, job }, Array(10).fill(await createJpeg(page)));
   await phone.signIn(worker);
   await openJob(page, job);
-  await getButton(page, /^Job fields/).click();
 
-  await getButton(page, 'Add photo').click();
+  await getButton(page, /^Add photos/).click();
 
   await expect(page.getByText('A job can have up to 10 photos. Delete one to add another.')).toBeVisible();
   await expect(getButton(page, /Take a photo|Choose from gallery/)).toHaveCount(0);

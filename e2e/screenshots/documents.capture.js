@@ -29,11 +29,12 @@ async function openJob({ company, worker, phone }, jobOverrides) {
   const job = await company.createJob({ assigneeId: worker.id, contactEmail: 'sam@example.com', ...jobOverrides });
   await phone.signIn(worker);
   await phone.page.getByText(job.customerName).click();
+  return job;
 }
 
 test('from a quote to an invoice', async ({ company, worker, phone }) => {
   const { page } = phone;
-  await openJob({ company, worker, phone });
+  const job = await openJob({ company, worker, phone });
   await openDocumentEditor(page);
   await captureScreen(page, 'document-empty');
 
@@ -68,6 +69,13 @@ test('from a quote to an invoice', async ({ company, worker, phone }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: /^Invoice I-/ }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'document-list');
+
+  await phone.goOnline();
+  await company.updateJob(job.id, { status: 'completed' });
+  await page.getByText('It was invoiced as').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'job-detail-invoiced');
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await captureScreen(page, 'job-list-day-done');
 });
 
 test('long text and the largest amounts', async ({ company, worker, phone }) => {

@@ -96,7 +96,7 @@ test('job detail and progress report', async ({ phone, company, worker }) => {
   await captureOnceVisible(page, 'Discard your changes?', 'progress-report-discard');
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Save and pause').click();
-  await captureOnceVisible(page, 'Report saved', 'job-detail-paused');
+  await captureOnceVisible(page, 'Job paused', 'job-detail-paused');
   await page.getByText('Follow-up').scrollIntoViewIfNeeded();
   await captureScreen(page, 'job-detail-progress');
 

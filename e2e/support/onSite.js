@@ -16,7 +16,7 @@ export const getButton = (page, name) => page.getByRole('button', { name, exact:
 
 export async function openJob(page, job) {
   await page.getByText(job.customerName).first().click();
-  await getButton(page, /^Job fields/).waitFor();
+  await getButton(page, /^Add photos/).waitFor();
 }
 
 export async function arriveOnSite(page) {

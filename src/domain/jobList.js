@@ -111,16 +111,18 @@ function flattenSections(sections) {
  * @param {object[]} jobs
  * @param {{ filter: 'active' | 'completedToday' | 'all', query: string, today: number }} options A job must contain
  *   every word of `query`. `today` is a result of getDayStart.
- * @returns {{ items: object[], currentJobId: string | undefined, jobsLeftCount: number }} `items` has a `section` item
- *   before each day's `job` items. A `sectionKey` is `overdue` or the start of a day.
+ * @returns {{ items: object[], currentJobId: string | undefined, jobsLeftCount: number, isDayDone: boolean }}
+ *   `items` has a `section` item before each day's `job` items. A `sectionKey` is `overdue` or the start of a day.
  */
 export function buildJobList(jobs, options) {
   const { today } = options;
   const rows = jobs.map((job) => getRow(job, today));
+  const jobsLeftCount = rows.filter((row) => row.isDue).length;
   return {
     items: flattenSections(groupByDay(selectRows(rows, options), today)),
     currentJobId: findCurrentRow(rows)?.job.id,
-    jobsLeftCount: rows.filter((row) => row.isDue).length,
+    jobsLeftCount,
+    isDayDone: jobsLeftCount === 0 && rows.some((row) => row.completedDay === today),
   };
 }
 

@@ -6,13 +6,14 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Sheet } from '@/components/ui/Sheet';
+import { listInvoices } from '@/domain/documents/invoices';
 import { useChangeStatus } from '@/hooks/useChangeStatus';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 import { showSuccessToast } from '@/utils/toast';
 
 /** Returns the Document route's params for billing `job`, or null if it has been invoiced. */
 function getInvoiceParams(job) {
-  const invoices = job.documents.filter(({ kind, paymentState }) => kind === 'invoice' && paymentState !== 'void');
+  const invoices = listInvoices(job);
   const draftInvoice = invoices.find(({ state }) => state === 'draft');
   if (draftInvoice) return { jobId: job.id, documentId: draftInvoice.id };
   return invoices.length === 0 ? { jobId: job.id, kind: 'invoice' } : null;

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,6 +10,7 @@ import { convertQuote, copyContent, isConvertible } from '@/domain/documents/con
 import { getStateLabel, KIND_LABELS } from '@/domain/documents/labels';
 import { createCustomerSnapshot, createIssuerSnapshot } from '@/domain/documents/snapshot';
 import { isBillableStatus } from '@/domain/jobStatus';
+import { useGoBack } from '@/hooks/useGoBack';
 import { useJobActions } from '@/hooks/useJobActions';
 import { createId } from '@/services/createId';
 import { getSaveErrorMessage } from '@/services/sync/actionError';
@@ -27,6 +29,7 @@ function getDraftAction(job, document) {
 /** Shows an issued document, or a draft that this worker cannot edit. */
 export function DocumentView({ job, document, organization }) {
   const navigation = useNavigation();
+  const goBack = useGoBack();
   const { saveDraftDocument } = useJobActions();
   const draftAction = getDraftAction(job, document);
   const isDraft = document.state === 'draft';
@@ -41,12 +44,23 @@ export function DocumentView({ job, document, organization }) {
     }
   }
 
+  const footer = (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Button
+        label="Done"
+        variant={draftAction ? 'secondary' : 'primary'}
+        onPress={goBack}
+        className={draftAction ? '' : 'grow'}
+      />
+      {draftAction && <Button label={draftAction.label} onPress={createDraft} className="grow" />}
+    </View>
+  );
   return (
     <FormScreen
       title={KIND_LABELS[document.kind]}
       headerAccessory={<Pill {...getStateLabel(document)} />}
       background="background"
-      footer={draftAction && <Button label={draftAction.label} onPress={createDraft} />}
+      footer={footer}
     >
       {isDraft && (
         <Banner

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Pause from 'lucide-react-native/icons/pause';
 import { View } from 'react-native';
 
 import { NoticeList } from '@/components/job/NoticeList';
@@ -11,6 +12,7 @@ import { ClosedJobBanner } from './ClosedJobBanner';
 import { ContactCard } from './ContactCard';
 import { DocumentsRow } from './DocumentsRow';
 import { DocumentsSection } from './DocumentsSection';
+import { PausedJobBanner } from './PausedJobBanner';
 import { ProgressLog } from './ProgressLog';
 import { RecordedWork } from './RecordedWork';
 import { WorkSection } from './WorkSection';
@@ -20,11 +22,22 @@ export function JobSections({ job }) {
   return (
     <View className="gap-5 p-4">
       {!job.isActive && <ClosedJobBanner job={job} />}
+      {job.status === 'paused' && <PausedJobBanner reports={job.reports} />}
       <NoticeList jobId={job.id} />
       <ContactCard job={job} />
-      <WorkSection job={job}>{isBillableStatus(job.status) && <DocumentsRow job={job} />}</WorkSection>
-      <RecordedWork job={job} />
+      <WorkSection job={job}>
+        {isBillableStatus(job.status) && <DocumentsRow job={job} />}
+        {job.status === 'on_site' && (
+          <ListRow
+            icon={Pause}
+            title="Pause"
+            subtitle="Parts, nobody home or a break"
+            onPress={() => navigation.navigate('ProgressReport', { jobId: job.id, statusTo: 'paused' })}
+          />
+        )}
+      </WorkSection>
       <DocumentsSection job={job} />
+      <RecordedWork job={job} />
       <ProgressLog reports={job.reports} />
       <RowGroup>
         <ListRow

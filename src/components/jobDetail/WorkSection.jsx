@@ -23,7 +23,7 @@ function describeFields(job, definitions, missingFields) {
   const filledFields = definitions.filter((definition) =>
     isFieldFilled(definition, getFieldValue(job, definition.key)),
   );
-  return definitions.length > 0 ? `${filledFields.length} of ${definitions.length} filled in` : 'None set up';
+  return `${filledFields.length} of ${definitions.length} filled in`;
 }
 
 function FieldsRow({ job, definitions, missingFields }) {
@@ -81,6 +81,7 @@ function SignatureRow({ job, isMissing }) {
 export function WorkSection({ job, children }) {
   const { fieldDefinitions } = useOrganizationData();
   const { missingFields, isSignatureMissing, missingCount } = getMissingWork(job, fieldDefinitions);
+  const workerFields = listWorkerFields(fieldDefinitions);
   if (!job.isActive && Children.toArray(children).length === 0) return null;
 
   return (
@@ -92,8 +93,8 @@ export function WorkSection({ job, children }) {
         Work
       </SectionLabel>
       <RowGroup>
-        {job.isActive && (
-          <FieldsRow job={job} definitions={listWorkerFields(fieldDefinitions)} missingFields={missingFields} />
+        {job.isActive && workerFields.length > 0 && (
+          <FieldsRow job={job} definitions={workerFields} missingFields={missingFields} />
         )}
         {job.isActive && <PhotosRow job={job} />}
         {job.isActive && <SignatureRow job={job} isMissing={isSignatureMissing} />}

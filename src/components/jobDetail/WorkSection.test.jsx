@@ -24,13 +24,14 @@ function Sections({ route }) {
   );
 }
 
-async function renderSections(jobOverrides) {
+async function renderSections(jobOverrides, options) {
   const job = buildJob({ status: 'on_site', ...jobOverrides });
   const { account } = await renderScreen(Sections, {
     params: { jobId: job.id },
     jobs: [job],
     fieldDefinitions,
     isOnline: false,
+    ...options,
   });
   return { account, job };
 }
@@ -41,6 +42,13 @@ test('names what is still needed', async () => {
   expect(await screen.findByText('2 left to complete')).toBeOnTheScreen();
   expect(screen.getByText('Fault type is required')).toBeOnTheScreen();
   expect(screen.getByText('Required')).toBeOnTheScreen();
+});
+
+test('omits Job fields when the organization defines none', async () => {
+  await renderSections({}, { fieldDefinitions: [] });
+
+  expect(await screen.findByText('Add photos')).toBeOnTheScreen();
+  expect(screen.queryByText('Job fields')).not.toBeOnTheScreen();
 });
 
 test('counts the photos that wait to upload', async () => {

@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import { STATUS_LABELS } from '@/domain/jobStatus';
+import { useMarkJobSeen } from '@/hooks/useMarkJobSeen';
 import { joinDetails } from '@/utils/wording';
 
 const CHANGE_MARK_LABELS = { new: 'New', changed: 'Changed' };
@@ -25,6 +26,8 @@ function ChangeMark({ label }) {
 
 /** Memoized, so a change to one job renders one card. `onOpen` and `onComplete` take the job's id and are stable. */
 export const JobCard = memo(function JobCard({ job, schedule, isLate, isCurrent, onOpen, onComplete }) {
+  // A job can be started from its card without being opened, and is then no longer new.
+  useMarkJobSeen(job.changeMark === 'new' && job.status !== 'assigned' ? job : null);
   const address = [job.address, job.town].filter(Boolean).join(', ');
   const timing = joinDetails(schedule, isLate && 'late');
   const changeLabel = CHANGE_MARK_LABELS[job.changeMark];

@@ -15,11 +15,12 @@ import { JobSearchField } from './JobSearchField';
 const FILTER_LABELS = { active: 'Active', completedToday: 'Completed today', all: 'All' };
 
 /** `query` is null while the search field is closed. */
-export function JobListHeader({ now, jobsLeftCount, filter, query, onFilterChange, onQueryChange }) {
+export function JobListHeader({ now, jobsLeftCount, isDayDone, filter, query, onFilterChange, onQueryChange }) {
   const { formatWeekday, formatTimeAgo } = useFormatters();
-  const { lastSyncAt } = useSyncStatus();
-  const syncAge = lastSyncAt && `synced ${formatTimeAgo(lastSyncAt, now)}`;
-  const subtitle = joinDetails(formatWeekday(now), jobsLeftCount > 0 ? `${jobsLeftCount} left today` : syncAge);
+  const { lastSyncAt, pendingCount } = useSyncStatus();
+  const syncAge = lastSyncAt && pendingCount === 0 && `synced ${formatTimeAgo(lastSyncAt, now)}`;
+  const idleSummary = isDayDone ? 'all done today' : syncAge;
+  const subtitle = joinDetails(formatWeekday(now), jobsLeftCount > 0 ? `${jobsLeftCount} left today` : idleSummary);
   const isCompact = useIsCompact();
   const searchButton = query === null && (
     <IconButton icon={Search} label="Search" variant="header" onPress={() => onQueryChange('')} />

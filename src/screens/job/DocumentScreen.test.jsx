@@ -265,6 +265,14 @@ describe('an issued document', () => {
     );
   });
 
+  it('closes with Done', async () => {
+    const { navigation } = await renderDocument({ document: buildIssued() });
+
+    await pressButton('Done');
+
+    expect(navigation.getCurrentRoute().name).toBe('Tabs');
+  });
+
   it('tells the worker about a corrected number', async () => {
     await renderDocument({ document: buildIssued({ number: 'I-7K2-0012-2', originalNumber: 'I-7K2-0012' }) });
 

@@ -2,7 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { JobDetailScreen } from './JobDetailScreen';
+import { ProgressReportScreen } from './ProgressReportScreen';
 import {
+  buildDocument,
   buildFieldDefinition,
   buildFieldValue,
   buildJob,
@@ -36,6 +38,26 @@ test('shows the time on site', async () => {
   const arrival = buildReport({ statusTo: 'on_site', createdAt: subMinutes(new Date(), 38.5).toISOString() });
   await renderJobDetail({ status: 'on_site', reports: [arrival] });
   expect(screen.getByText(/on site 3\d min/)).toBeOnTheScreen();
+});
+
+test('a paused job shows the reason of its latest pause above the log', async () => {
+  const reports = ['Paused: break', 'Paused: nobody home'].map((note) => buildReport({ statusTo: 'paused', note }));
+
+  await renderJobDetail({ status: 'paused', reports });
+
+  expect(screen.getAllByText('Paused: nobody home')).toHaveLength(2);
+  expect(screen.getAllByText('Paused: break')).toHaveLength(1);
+});
+
+test.each([
+  ['unpaid', /It was invoiced as I-7K2-0012/],
+  ['void', /You can still quote or invoice it/],
+])('a completed job whose invoice is %s says %s', async (paymentState, expectedHint) => {
+  const invoice = buildDocument({ kind: 'invoice', state: 'issued', number: 'I-7K2-0012', paymentState });
+
+  await renderJobDetail({ status: 'completed', documents: [invoice] });
+
+  expect(screen.getByText(expectedHint)).toBeOnTheScreen();
 });
 
 test('opening a changed job clears its mark', async () => {
@@ -80,6 +102,14 @@ describe('actions', () => {
     await pressButton(label);
 
     await waitFor(() => expect(adapters.links.getOpenedUrls()).toEqual([expect.stringMatching(expectedUrl)]));
+  });
+
+  test('Pause opens the report with the reasons shown', async () => {
+    await renderJobDetail({ status: 'on_site' }, { screens: { ProgressReport: ProgressReportScreen } });
+
+    await pressButton(/^Pause/);
+
+    expect(await screen.findByRole('radio', { name: 'Nobody home' })).toBeOnTheScreen();
   });
 
   test('a job with no phone number has no call button', async () => {

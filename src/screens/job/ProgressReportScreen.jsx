@@ -20,13 +20,13 @@ import { showSuccessToast } from '@/utils/toast';
 
 const TITLE = 'Progress report';
 const COUNTER_THRESHOLD = 800;
-const INITIAL_VALUES = { note: '', statusTo: null, reason: null };
 
-function useReportForm(job) {
+function useReportForm(job, initialStatusTo) {
   const goBack = useGoBack();
   const changeStatus = useChangeStatus();
   const { addNote } = useJobActions();
-  const draft = useFormDraft({ key: `report:${job.id}`, jobId: job.id, initialValues: INITIAL_VALUES });
+  const initialValues = { note: '', statusTo: initialStatusTo, reason: null };
+  const draft = useFormDraft({ key: `report:${job.id}`, jobId: job.id, initialValues });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [saveError, setSaveError] = useState(null);
 
@@ -47,15 +47,15 @@ function useReportForm(job) {
       return;
     }
     await draft.finish();
-    showSuccessToast('Report saved');
+    showSuccessToast(report.transition?.statusTo === 'paused' ? 'Job paused' : 'Report saved');
     goBack();
   }
 
   return { draft, report, offeredTransition, noteError: hasSubmitted ? validationError : null, saveError, saveReport };
 }
 
-function ReportForm({ job }) {
-  const { draft, report, offeredTransition, noteError, saveError, saveReport } = useReportForm(job);
+function ReportForm({ job, initialStatusTo }) {
+  const { draft, report, offeredTransition, noteError, saveError, saveReport } = useReportForm(job, initialStatusTo);
   const statusTo = report.transition?.statusTo ?? null;
   const noteLength = countCodePoints(report.note.trim());
   const footer = (
@@ -99,10 +99,12 @@ function ReportForm({ job }) {
   );
 }
 
+/** The route's `statusTo` preselects that status change. */
 export function ProgressReportScreen({ route }) {
+  const { jobId, statusTo = null } = route.params;
   return (
-    <JobGuard jobId={route.params.jobId} title={TITLE}>
-      {(job) => <ReportForm job={job} />}
+    <JobGuard jobId={jobId} title={TITLE}>
+      {(job) => <ReportForm job={job} initialStatusTo={statusTo} />}
     </JobGuard>
   );
 }

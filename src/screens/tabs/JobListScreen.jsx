@@ -27,6 +27,7 @@ export function JobListScreen({ navigation }) {
       <JobListHeader
         now={now}
         jobsLeftCount={list.jobsLeftCount}
+        isDayDone={list.isDayDone}
         filter={filter}
         query={query}
         onFilterChange={setFilter}

@@ -73,6 +73,12 @@ describe('rows', () => {
   });
 });
 
+test("the header says so once today's last job is completed", async () => {
+  await renderJobList({ jobs: [buildJob({ status: 'completed', completedAt: getDayOffset(0) })] });
+
+  expect(await screen.findByText(/· all done today$/)).toBeOnTheScreen();
+});
+
 describe('filters and search', () => {
   const createJobs = () => [
     buildJob(),
@@ -156,6 +162,17 @@ describe('sync', () => {
     await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
     expect(await screen.findByRole('button', { name: /^Harbor Dental, Assigned.*New$/ })).toBeOnTheScreen();
+  });
+
+  test('starting a new job from its card clears its mark', async () => {
+    const { api } = await renderJobList();
+    await screen.findByText('No jobs assigned to you');
+    await act(async () => api.saveJob(buildJob()));
+    await screen.findByText('New');
+
+    await pressButton('Start travel');
+
+    await waitFor(() => expect(screen.queryByText('New')).not.toBeOnTheScreen());
   });
 
   test('a job that the office changed is marked', async () => {
