@@ -126,7 +126,7 @@ test('Settings has no accessibility violations', async ({ company, consolePage: 
   await expect(page.getByRole('table', { name: 'Fields' })).toBeVisible();
   await expectNoAxeViolations(page);
 
-  await page.getByRole('tab', { name: 'Organization' }).click();
+  await page.getByRole('tab', { name: 'Company' }).click();
   await page.getByLabel('Currency').selectOption('EUR');
   await expectNoAxeViolations(page);
 });

@@ -6,7 +6,7 @@ import { PriceListSettings } from '@console/components/settings/PriceListSetting
 import { Page, Tabs } from '@console/components/ui';
 
 const TABS = [
-  { value: 'organization', label: 'Organization', Panel: OrganizationSettings },
+  { value: 'organization', label: 'Company', Panel: OrganizationSettings },
   { value: 'fields', label: 'Job fields', Panel: FieldSettings },
   { value: 'prices', label: 'Price list', Panel: PriceListSettings },
 ];

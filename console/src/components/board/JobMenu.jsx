@@ -3,21 +3,24 @@ import { useNavigate } from 'react-router';
 
 import { isActiveStatus } from '@/domain/jobStatus';
 import { formatAddress } from '@console/components/job/formatAddress';
+import { RETURN_ACTION } from '@console/components/job/StatusMenu';
 import { MenuList, StatusPill } from '@console/components/ui';
 import { useFormatters } from '@console/hooks/useFormatters';
+import { isInProgress } from '@console/schedule/daySchedule';
 import { createMove } from '@console/schedule/jobMove';
 import { shiftInstantByDays } from '@console/utils/zonedTime';
 
 import { listJobWarnings } from './JobBlock';
 
 /** A job's summary, and every move that a drag can make. */
-export function JobMenu({ job, anchor, onMove, onEditSchedule, onClose }) {
+export function JobMenu({ job, anchor, onMove, onEditSchedule, onReturn, onClose }) {
   const navigate = useNavigate();
   const { timeZone } = useFormatters();
   const move = createMove(job);
   const moveByDays = (dayCount) => onMove({ ...move, start: shiftInstantByDays(move.start, dayCount, timeZone) });
 
   const moveItems = [
+    isInProgress(job) && { label: RETURN_ACTION.label, icon: RETURN_ACTION.icon, onSelect: onReturn },
     { label: 'Assign or move…', icon: UserRoundPen, onSelect: onEditSchedule },
     { label: 'Move to next day', icon: ArrowRight, onSelect: () => moveByDays(1) },
     { label: 'Move to previous day', icon: ArrowLeft, onSelect: () => moveByDays(-1) },
@@ -44,7 +47,7 @@ function JobSummary({ job }) {
   const { formatTimeWindow } = useFormatters();
 
   return (
-    <div className="w-64 space-y-1">
+    <div className="w-72 space-y-1">
       <div className="flex items-center justify-between gap-2 text-[13px] text-muted">
         {job.number} · {formatTimeWindow(job)}
         <StatusPill status={job.status} isUnassigned={job.assigneeId === null} />

@@ -1,6 +1,7 @@
 import { DndContext } from '@dnd-kit/core';
 import { useState } from 'react';
 
+import { RETURN_ACTION, StatusDialog } from '@console/components/job/StatusMenu';
 import { EditJobDialog } from '@console/components/jobForm/EditJobDialog';
 import { NewJobDialog } from '@console/components/jobForm/NewJobDialog';
 import { ConfirmDialog } from '@console/components/ui';
@@ -30,6 +31,7 @@ export function Planner({ day, query, children }) {
   const [move, setMove] = useState(null);
   const [menu, setMenu] = useState(null);
   const [editedJob, setEditedJob] = useState(null);
+  const [returnedJob, setReturnedJob] = useState(null);
   const [newJobDefaults, setNewJobDefaults] = useState(null);
   const submission = useMoveSubmission(jobsById);
 
@@ -77,10 +79,12 @@ export function Planner({ day, query, children }) {
           anchor={menu.anchor}
           onMove={submitMove}
           onEditSchedule={() => setEditedJob(menuJob)}
+          onReturn={() => setReturnedJob(menuJob)}
           onClose={() => setMenu(null)}
         />
       )}
       {editedJob && <EditJobDialog job={editedJob} isScheduleOnly onClose={() => setEditedJob(null)} />}
+      {returnedJob && <StatusDialog job={returnedJob} action={RETURN_ACTION} onClose={() => setReturnedJob(null)} />}
       {newJobDefaults && <NewJobDialog defaults={newJobDefaults} onClose={() => setNewJobDefaults(null)} />}
       {submission.unconfirmedMove && <ReassignDialog {...submission} />}
     </DndContext>

@@ -1,10 +1,11 @@
-import { UsersRound, ZoomIn, ZoomOut } from 'lucide-react';
+import { ZoomIn, ZoomOut } from 'lucide-react';
 import { useState } from 'react';
 
 import { formatCount, joinDetails } from '@/utils/wording';
-import { Button, EmptyState, IconButton, QueryContent, SkeletonRows } from '@console/components/ui';
+import { IconButton, QueryContent, SkeletonRows } from '@console/components/ui';
 
 import { DayNavigator } from './DayNavigator';
+import { NoWorkersState } from './NoWorkersState';
 import { Timeline } from './Timeline';
 
 export function ScheduleCard({ query, dayBounds, move }) {
@@ -27,13 +28,7 @@ export function ScheduleCard({ query, dayBounds, move }) {
       <QueryContent query={query} errorTitle="The board didn’t load" skeleton={<SkeletonRows rowCount={4} />}>
         {(schedule) =>
           schedule.rows.length === 0 ? (
-            <EmptyState
-              icon={UsersRound}
-              title="No field workers yet"
-              action={<Button to="/team">Add a worker</Button>}
-            >
-              Each worker gets a row here, and sees their jobs in the phone app.
-            </EmptyState>
+            <NoWorkersState />
           ) : (
             <Timeline schedule={schedule} dayBounds={dayBounds} isWholeDay={isWholeDay} move={move} />
           )

@@ -7,15 +7,17 @@ import { Banner, Button, ConfirmDialog, Menu } from '@console/components/ui';
 import { useFieldDefinitions } from '@console/hooks/useFieldDefinitions';
 import { useUpdateJob } from '@console/hooks/useJobMutations';
 
+export const RETURN_ACTION = {
+  status: 'assigned',
+  label: 'Return to Assigned',
+  icon: Undo2,
+  isAvailable: (status) => status !== 'assigned',
+  question: 'Return this job to Assigned?',
+  consequence: 'The worker starts it again from Start travel. Everything recorded so far is kept.',
+};
+
 const STATUS_ACTIONS = [
-  {
-    status: 'assigned',
-    label: 'Return to Assigned',
-    icon: Undo2,
-    isAvailable: (status) => status !== 'assigned',
-    question: 'Return this job to Assigned?',
-    consequence: 'The worker starts it again from Start travel. Everything recorded so far is kept.',
-  },
+  RETURN_ACTION,
   {
     status: 'completed',
     label: 'Mark completed',
@@ -60,10 +62,8 @@ export function StatusMenu({ job }) {
   );
 }
 
-function StatusDialog({ job, action, onClose }) {
+export function StatusDialog({ job, action, onClose }) {
   const updateJob = useUpdateJob();
-  const { missingFields, isSignatureMissing } = getMissingWork(job, useFieldDefinitions().data ?? []);
-  const missingLabels = [...missingFields.map(({ label }) => label), ...(isSignatureMissing ? ['Signature'] : [])];
 
   return (
     <ConfirmDialog
@@ -77,9 +77,13 @@ function StatusDialog({ job, action, onClose }) {
       onClose={onClose}
     >
       {action.consequence}
-      {action.status === 'completed' && missingLabels.length > 0 && (
-        <Banner className="mt-3">Still missing: {missingLabels.join(', ')}.</Banner>
-      )}
+      {action.status === 'completed' && <MissingWorkBanner job={job} />}
     </ConfirmDialog>
   );
+}
+
+function MissingWorkBanner({ job }) {
+  const { missingFields, isSignatureMissing } = getMissingWork(job, useFieldDefinitions().data ?? []);
+  const missingLabels = [...missingFields.map(({ label }) => label), ...(isSignatureMissing ? ['Signature'] : [])];
+  return missingLabels.length > 0 && <Banner className="mt-3">Still missing: {missingLabels.join(', ')}.</Banner>;
 }

@@ -18,8 +18,8 @@ export function useFieldInputs(job) {
   const [isValidated, setIsValidated] = useState(false);
 
   const definitions = [
-    ...listWorkerFields(allDefinitions),
     ...allDefinitions.filter(({ key }) => key === SIGNATURE_REQUIRED_KEY),
+    ...listWorkerFields(allDefinitions),
   ];
   const { values, errors } = parseFieldEdits(definitions, inputsByKey, decimalSeparator);
   const getOwnValue = (object, key) => (Object.hasOwn(object, key) ? object[key] : undefined);

@@ -47,7 +47,7 @@ export function OrganizationSettings() {
 
   return (
     <PageForm {...form.formProps} onReset={form.resetForm}>
-      <SettingsGroup title="Company" description="Shown on quotes and invoices. Those already issued do not change.">
+      <SettingsGroup title="Details" description="Shown on quotes and invoices. Those already issued do not change.">
         <TextInput label="Company name" className="col-span-full" {...form.getInputProps('name')} />
         <TextInput label="Address" rows={2} className="col-span-full" {...form.getInputProps('address')} />
         <TextInput label="Phone" type="tel" {...form.getInputProps('phone')} />

@@ -64,7 +64,7 @@ const NAME_COLUMN = { header: 'Name', render: (account) => <NameCell account={ac
 const PHONE_COLUMNS = [
   { header: 'Shift', render: (account) => <ShiftCell account={account} /> },
   { header: 'Last sync', render: (account) => <LastSyncCell account={account} /> },
-  { header: 'At last sync', render: (account) => <PhoneStateCell account={account} /> },
+  { header: 'Unsent changes', render: (account) => <PhoneStateCell account={account} /> },
 ];
 
 /** `onOpenDialog` receives the name of a dialog of the Team page and the account. */
