@@ -19,5 +19,5 @@ export async function addLineItem(page, texts) {
 export async function issueDocument(page) {
   await page.getByRole('button', { name: 'Issue', exact: true }).click();
   await page.getByRole('button', { name: /^Issue (invoice|quote|and email)$/ }).click();
-  await page.getByText('Read-only').waitFor();
+  await page.getByText('Read-only', { exact: true }).waitFor();
 }

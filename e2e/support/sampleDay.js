@@ -17,7 +17,7 @@ const ROUTE_END_OFFSETS = { on_site: -0.001, en_route: 0.014, paused: -0.003 };
 const POSITION_AGES_MIN = { on_site: 1, en_route: 0, paused: 14 };
 
 /** Returns a time zone in which it is mid-morning, so that the whole sample falls on one day. */
-function findMorningTimeZone() {
+export function findMorningTimeZone() {
   const hoursBehindUtc = ((new Date().getUTCHours() - LOCAL_HOUR + 36) % 24) - 12;
   return `Etc/GMT${hoursBehindUtc < 0 ? '' : '+'}${hoursBehindUtc}`;
 }
