@@ -17,6 +17,7 @@ const INPUT_STYLE = {
   borderRadius: 14,
   font: '16px system-ui, sans-serif',
   colorScheme: 'light dark',
+  color: 'FieldText',
 };
 
 export function BrowserDateTimePicker({ mode, value, onChange, children }) {

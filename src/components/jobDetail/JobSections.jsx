@@ -31,7 +31,7 @@ export function JobSections({ job }) {
           <ListRow
             icon={Pause}
             title="Pause"
-            subtitle="Parts, nobody home or a break"
+            subtitle="Parts, nobody home, break"
             onPress={() => navigation.navigate('ProgressReport', { jobId: job.id, statusTo: 'paused' })}
           />
         )}

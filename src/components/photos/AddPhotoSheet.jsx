@@ -53,7 +53,7 @@ export function AddPhotoSheet({ job, onClose }) {
       }
       onClose={() => isAdding || onClose()}
     >
-      {denialNotice && <Banner {...denialNotice} actions={[{ label: 'Open Settings', onPress: links.openSettings }]} />}
+      {denialNotice && <Banner {...denialNotice} actions={[{ label: 'Open settings', onPress: links.openSettings }]} />}
       {state.errorMessage && <Banner tone="danger" message={state.errorMessage} />}
       {!isFull && (
         <RowGroup isCard={false}>
