@@ -17,7 +17,7 @@ export function ClosedJobBanner({ job }) {
       tone="neutral"
       icon={CircleCheck}
       title={`Completed · ${formatDayAndTime(job.completedAt ?? job.updatedAt)}`}
-      message={`This job is read-only. ${billingHint}`}
+      message={`This job is read-only.\n${billingHint}`}
     />
   );
 }
