@@ -32,3 +32,24 @@ test('the app learns which platforms have a map key, but not the keys', () => {
 test('local data stays out of Android backups', () => {
   expect(createConfigWith({ API_URL: 'https://dispatch.example.com' }).android.allowBackup).toBe(false);
 });
+
+describe('permissions', () => {
+  const getPluginOptions = (pluginName) => config.plugins.find(([name]) => name === pluginName)[1];
+
+  test.each([
+    ['expo-image-picker', 'cameraPermission', /photos of your work/],
+    ['expo-image-picker', 'photosPermission', /attached to a job/],
+    ['expo-location', 'locationWhenInUsePermission', /on shift/],
+    ['expo-location', 'locationAlwaysAndWhenInUsePermission', /phone is locked/],
+  ])('%s gives the reason for %s', (pluginName, optionName, expectedReason) => {
+    expect(getPluginOptions(pluginName)[optionName]).toMatch(expectedReason);
+  });
+
+  test('location runs in the background on both platforms, with a foreground service on Android', () => {
+    expect(getPluginOptions('expo-location')).toMatchObject({
+      isIosBackgroundLocationEnabled: true,
+      isAndroidBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+    });
+  });
+});

@@ -1,7 +1,7 @@
 import { calculateTotals } from '@/domain/documents/totals';
 import { createId } from '@/services/createId';
 
-export const ORGANIZATION_ID = '6f1d3c52-7a40-4b1e-9a55-0c8e2f4d7b10';
+const ORGANIZATION_ID = '6f1d3c52-7a40-4b1e-9a55-0c8e2f4d7b10';
 export const WORKER_ID = '2b9e4a17-5c3d-4f68-8d21-7e6a1b0c9f34';
 
 const EARLIER_TIME = '2026-01-05T09:00:00.000Z';

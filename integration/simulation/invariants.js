@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { findFieldValue, findRecord, isSameDetail } from '@/domain/outbox/records';
+import { findFieldValue } from '@/domain/fields';
+import { findRecord, isSameDetail } from '@/domain/outbox/records';
 import { selectNotices } from '@/services/database/noticeRows';
 
 import { FILLER_DESCRIPTION } from './fixture';

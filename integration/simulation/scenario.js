@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 
 const HOUR_MS = 60 * 60_000;
 

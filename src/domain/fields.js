@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 
 import { LIMITS } from './limits';
 import { formatDecimal, parseDecimal } from './numbers';
-import { getLengthError, isBlank } from './text';
+import { createSearchPredicate, getLengthError, isBlank } from './text';
 
 /** The checkbox field that decides whether a job needs a signature. Only dispatchers change it. */
 export const SIGNATURE_REQUIRED_KEY = 'signature_required';
@@ -21,9 +21,13 @@ export function listWorkerFields(definitions) {
   return sortByPosition(definitions).filter(({ key, isArchived }) => !isArchived && key !== SIGNATURE_REQUIRED_KEY);
 }
 
+export function findFieldValue(job, fieldKey) {
+  return job.fieldValues.find((fieldValue) => fieldValue.fieldKey === fieldKey);
+}
+
 /** Returns the stored value of a field, or null. */
 export function getFieldValue(job, key) {
-  return job.fieldValues.find(({ fieldKey }) => fieldKey === key)?.value ?? null;
+  return findFieldValue(job, key)?.value ?? null;
 }
 
 /** `0` is filled, white space is not, and a checkbox is filled only when it is ticked. */
@@ -91,14 +95,7 @@ export function parseFieldEdits(definitions, inputsByKey, decimalSeparator) {
   return { values, errors };
 }
 
-const foldText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-
 /** Returns the options that contain every word of `query`, ignoring case and accents. */
 export function filterOptions(options, query) {
-  const words = foldText(query).split(/\s+/);
-  return options.filter((option) => words.every((word) => foldText(option).includes(word)));
+  return options.filter(createSearchPredicate(query));
 }

@@ -1,4 +1,5 @@
 import { isActiveStatus } from './jobStatus';
+import { normalizeSearchText } from './text';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const SEARCHED_PROPERTIES = ['number', 'customerName', 'address', 'town', 'postcode', 'contactPhone', 'description'];
@@ -46,15 +47,9 @@ function getRow(job, today) {
   return row;
 }
 
-const normalizeText = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-
 function containsWord(row, word) {
   const { job } = row;
-  row.searchText ??= normalizeText(
+  row.searchText ??= normalizeSearchText(
     [...SEARCHED_PROPERTIES.map((key) => job[key]), job.contactPhone?.replace(/\D/g, '')].join(' '),
   );
   return row.searchText.includes(word);
@@ -64,7 +59,7 @@ const compareByStart = (first, second) => first.startTime - second.startTime || 
 
 function selectRows(rows, { filter, query, today }) {
   const passesFilter = FILTER_PREDICATES[filter];
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = normalizeSearchText(query).split(/\s+/).filter(Boolean);
   return rows
     .filter((row) => passesFilter(row, today) && words.every((word) => containsWord(row, word)))
     .sort(compareByStart);
@@ -127,7 +122,7 @@ export function buildJobList(jobs, options) {
 }
 
 /** Returns the jobs that buildJobList would list for the same options, by scheduled start. */
-export function selectJobs(jobs, { filter, query, today = getDayStart(Date.now()) }) {
+export function filterJobs(jobs, { filter, query, today = getDayStart(Date.now()) }) {
   const rows = jobs.map((job) => getRow(job, today));
   return selectRows(rows, { filter, query, today }).map((row) => row.job);
 }

@@ -24,3 +24,20 @@ export function removeNulCharacters(jsonValue) {
   const replaceValue = (key, value) => (typeof value === 'string' ? value.split('\u0000').join('') : value);
   return JSON.parse(JSON.stringify(jsonValue, replaceValue));
 }
+
+/** Removes case, accents and apostrophes, so that "obrien" finds "O’Brien". */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/** Returns a function that tests whether a text contains every word of `query`. */
+export function createSearchPredicate(query) {
+  const words = normalizeSearchText(query).split(/\s+/);
+  return (text) => {
+    const normalizedText = normalizeSearchText(text);
+    return words.every((word) => normalizedText.includes(word));
+  };
+}

@@ -1,4 +1,4 @@
-import { countCodePoints, getLengthError, trimToNull } from './text';
+import { countCodePoints, createSearchPredicate, getLengthError, trimToNull } from './text';
 
 test('counts an emoji as one code point', () => {
   expect(countCodePoints('a🔧')).toBe(2);
@@ -18,4 +18,9 @@ test.each([
   [' tap ', 'tap'],
 ])('trimToNull(%j) is %j', (text, expected) => {
   expect(trimToNull(text)).toBe(expected);
+});
+
+test('a search ignores case, accents, apostrophes and word order', () => {
+  const isMatch = createSearchPredicate('cafe OBRIENS');
+  expect(['O’Brien’s Café', 'O’Brien’s Bar'].filter(isMatch)).toEqual(['O’Brien’s Café']);
 });

@@ -1,22 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useAccount } from '@/contexts/SessionContext';
 import { isProblem } from '@/services/api/apiError';
 
+import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
 
 const DEBOUNCE_MS = 400;
 const POSTCODE_PATTERN = /^[a-z\d][a-z\d\s-]{1,19}$/i;
-
-function useDebouncedValue(value) {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [value]);
-  return debouncedValue;
-}
 
 /**
  * Looks `postcode` up once typing pauses. `lookup` is always the result for the current `postcode`, or undefined.
@@ -26,7 +17,7 @@ export function usePostcodeLookup(postcode) {
   const { api } = useAccount();
   const isOnline = useIsOnline();
   const code = postcode.trim().toUpperCase();
-  const isTyping = useDebouncedValue(code) !== code;
+  const isTyping = useDebouncedValue(code, DEBOUNCE_MS) !== code;
   const isPlausible = POSTCODE_PATTERN.test(code);
   const { data, error } = useQuery({
     queryKey: ['postcode', code],

@@ -8,7 +8,7 @@ function summarizeJob({ fieldValues, reports, photos, signatures, documents, rej
 const isOlder = (job, cachedJob) => cachedJob !== undefined && job.version < cachedJob.version;
 
 /** Writes a JobSummary to every cached board; each board shows only the jobs that belong to its day. */
-export function storeJobSummary(queryClient, summary) {
+function storeJobSummary(queryClient, summary) {
   queryClient.setQueriesData({ queryKey: queryKeys.boards }, (board) => {
     if (!board || isOlder(summary, board.jobsById[summary.id])) return undefined;
     return { ...board, jobsById: { ...board.jobsById, [summary.id]: summary } };

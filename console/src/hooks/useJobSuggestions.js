@@ -1,9 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { fetchJson } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
-
-import { useDebouncedValue } from './useDebouncedValue';
 
 const SUGGESTION_COUNT = 6;
 

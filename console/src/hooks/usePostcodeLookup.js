@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { fetchJson } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
-
-import { useDebouncedValue } from './useDebouncedValue';
 
 /** Returns the towns that have `postcode`, or the lookup's error. Both are absent while it is typed or loading. */
 export function usePostcodeLookup(postcode) {

@@ -1,5 +1,6 @@
 import { ReceiptText } from 'lucide-react';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { queryKeys } from '@console/api/queryKeys';
 import {
   createDocumentListParams,
@@ -9,7 +10,6 @@ import {
 import { DocumentTable } from '@console/components/billing/DocumentTable';
 import { OutstandingSummary } from '@console/components/billing/OutstandingSummary';
 import { Card, EmptyState, NoMatchesState, Page, Pagination, QueryContent } from '@console/components/ui';
-import { useDebouncedValue } from '@console/hooks/useDebouncedValue';
 import { usePagedQuery } from '@console/hooks/usePagedQuery';
 import { useUrlFilters } from '@console/hooks/useUrlFilters';
 

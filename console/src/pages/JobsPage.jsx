@@ -1,12 +1,12 @@
 import { ClipboardList, Download, Upload } from 'lucide-react';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { apiClient } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
 import { JobFilterBar } from '@console/components/jobs/JobFilterBar';
 import { createJobListParams, JOB_FILTER_NAMES } from '@console/components/jobs/jobFilters';
 import { JobTable } from '@console/components/jobs/JobTable';
 import { Button, Card, EmptyState, NoMatchesState, Page, Pagination, QueryContent } from '@console/components/ui';
-import { useDebouncedValue } from '@console/hooks/useDebouncedValue';
 import { usePagedQuery } from '@console/hooks/usePagedQuery';
 import { useUrlFilters } from '@console/hooks/useUrlFilters';
 

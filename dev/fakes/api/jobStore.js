@@ -1,6 +1,7 @@
+import { findFieldValue } from '@/domain/fields';
 import { isActiveStatus } from '@/domain/jobStatus';
 import { applyEntry } from '@/domain/outbox/applyEntry';
-import { findFieldValue, findRecord, patchRecord } from '@/domain/outbox/records';
+import { findRecord, patchRecord } from '@/domain/outbox/records';
 import { createId } from '@/services/createId';
 
 import { createProblem } from './faults';

@@ -5,13 +5,14 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { createSearchPredicate } from '@/domain/text';
 
 const MIN_SEARCHABLE_COUNT = 8;
 const MAX_VISIBLE_COUNT = 50;
 
 function searchItems(priceListItems, query) {
-  const words = query.toLowerCase().split(/\s+/);
-  return priceListItems.filter(({ description }) => words.every((word) => description.toLowerCase().includes(word)));
+  const isMatch = createSearchPredicate(query);
+  return priceListItems.filter(({ description }) => isMatch(description));
 }
 
 export function PriceListSheet({ priceListItems, locale, onSelect, onClose }) {

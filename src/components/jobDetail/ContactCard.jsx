@@ -7,6 +7,7 @@ import { ContactButton } from '@/components/job/ContactButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Text } from '@/components/ui/Text';
+import { formatLocality } from '@/domain/address';
 import { isBlank } from '@/domain/text';
 
 export function ContactCard({ job }) {
@@ -18,7 +19,7 @@ export function ContactCard({ job }) {
       <ListRow
         icon={MapPin}
         title={job.address}
-        subtitle={[job.town, job.postcode].filter(Boolean).join(' ')}
+        subtitle={formatLocality(job)}
         accessibilityHint="Opens the map"
         onPress={showOnMap}
         actions={<ContactButton job={job} action="navigate" />}

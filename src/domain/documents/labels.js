@@ -20,9 +20,3 @@ export function getDocumentTitle({ kind, number }) {
 export function getStateLabel({ state, paymentState }) {
   return STATE_LABELS[paymentState] ?? STATE_LABELS[state];
 }
-
-/** Returns the customer's address on one line. */
-export function formatCustomerAddress({ address, town, postcode }) {
-  const locality = [town, postcode].filter(Boolean).join(' ');
-  return [address, locality].filter(Boolean).join(', ');
-}

@@ -23,7 +23,7 @@ export function parseDescription(text) {
 }
 
 /** @returns {ParseResult} */
-export function parseQuantity(text, { decimalSeparator }) {
+function parseQuantity(text, { decimalSeparator }) {
   const value = parseDecimal(text, decimalSeparator);
   if (value === null || Big(value).lte(0)) return { error: 'Enter a quantity above 0.' };
   if (Big(value).gt(LIMITS.quantity)) return { error: `The most is ${LIMITS.quantity}.` };

@@ -1,5 +1,5 @@
 import { calculateDistanceM, getBoundingRegion, hasCoordinates } from '../geo';
-import { selectJobs } from '../jobList';
+import { filterJobs } from '../jobList';
 
 /** @typedef {{number: number | null, job: object}} Stop A job and its index in the schedule, from 1. */
 
@@ -10,7 +10,7 @@ const NEARBY_DISTANCE_M = 50_000;
  * @returns {Stop[]}
  */
 export function listStops(jobs, requestedJobId) {
-  const activeStops = selectJobs(jobs, { filter: 'active', query: '' }).map((job, index) => ({
+  const activeStops = filterJobs(jobs, { filter: 'active', query: '' }).map((job, index) => ({
     number: index + 1,
     job,
   }));

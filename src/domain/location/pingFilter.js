@@ -3,8 +3,8 @@ import { calculateDistanceM } from '../geo';
 /** @typedef {{lat: number, lng: number, accuracyM: number | null, timestamp: number}} Fix */
 
 export const PING_INTERVAL_MS = 60_000;
-export const PING_DISTANCE_M = 100;
-export const MAX_ACCURACY_M = 100;
+const PING_DISTANCE_M = 100;
+const MAX_ACCURACY_M = 100;
 
 /** iOS marks an invalid fix with a negative accuracy. */
 export function isAccurateFix({ accuracyM }) {

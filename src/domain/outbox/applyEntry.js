@@ -1,7 +1,8 @@
 import { deleteDocument, saveDocument } from './applyDocumentEntry';
 import { createJob, updateJob } from './applyJobEntry';
 import { getPendingFlag } from './entries';
-import { findFieldValue, findRecord, patchRecord, removeRecord } from './records';
+import { findRecord, patchRecord, removeRecord } from './records';
+import { findFieldValue } from '../fields';
 
 function updateFieldValue(job, entry) {
   const { fieldKey, updatedAt } = entry.payload;

@@ -10,10 +10,6 @@ export function removeRecord(records, id) {
   return records.filter((record) => record.id !== id);
 }
 
-export function findFieldValue(job, fieldKey) {
-  return job.fieldValues.find((fieldValue) => fieldValue.fieldKey === fieldKey);
-}
-
 /** Compares two values of a job's detail. The server and the phone format the same instant differently. */
 export function isSameDetail(key, first, second) {
   return key === 'scheduledStart' ? Date.parse(first) === Date.parse(second) : (first ?? null) === (second ?? null);

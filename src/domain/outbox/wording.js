@@ -1,10 +1,10 @@
-import { findFieldValue } from './records';
+import { getDocumentTitle, KIND_LABELS } from '../documents/labels';
+import { findFieldValue } from '../fields';
 import { STATUS_LABELS } from '../jobStatus';
 import { LIMITS } from '../limits';
 
 export const MISSING_FILE_ERROR = 'file_missing';
 
-const DOCUMENT_LABELS = { quote: 'Quote', invoice: 'Invoice' };
 const PHOTO_TITLES = { create: 'Photo', update: 'Photo caption', delete: 'Photo removal' };
 
 const REJECTION_CAUSES = {
@@ -30,7 +30,7 @@ function findDefinition(fieldDefinitions, fieldKey) {
 
 function describeDocumentEntry({ op, payload }) {
   if (op === 'delete') return 'Draft removal';
-  return payload.number ? `${DOCUMENT_LABELS[payload.kind]} ${payload.number}` : `Draft ${payload.kind}`;
+  return getDocumentTitle(payload);
 }
 
 const ENTRY_DESCRIBERS = {
@@ -85,7 +85,7 @@ function describeRejection({ reason, entry }, current) {
 const NOTICE_DESCRIBERS = {
   entry_rejected: describeRejection,
   number_corrected: ({ kind, originalNumber, number }) => ({
-    title: `${DOCUMENT_LABELS[kind]} number changed`,
+    title: `${KIND_LABELS[kind]} number changed`,
     message: `${originalNumber} was already in use, so it is now ${number}. The office can find it by either number.`,
   }),
   job_cancelled: () => ({ title: 'Job cancelled', message: 'The office cancelled this job. No more work is needed.' }),

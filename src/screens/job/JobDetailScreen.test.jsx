@@ -34,6 +34,11 @@ test('shows the number, address, contact, description and schedule', async () =>
   expectedTexts.forEach((text) => expect(screen.getByText(text)).toBeOnTheScreen());
 });
 
+test('a job that the server has not numbered yet is called New', async () => {
+  await renderJobDetail({ number: null });
+  expect(screen.getByText('New')).toBeOnTheScreen();
+});
+
 test('shows the time on site', async () => {
   const arrival = buildReport({ statusTo: 'on_site', createdAt: subMinutes(new Date(), 38.5).toISOString() });
   await renderJobDetail({ status: 'on_site', reports: [arrival] });

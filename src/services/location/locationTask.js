@@ -1,6 +1,5 @@
 import { logSharingError } from './trackerBinding';
-
-const SYNC_INTERVAL_MS = 2 * 60_000;
+import { SYNC_INTERVAL_MS } from '../sync/syncTriggers';
 
 function isSyncDue({ lastAttemptAt, isSyncing }) {
   return !isSyncing && (lastAttemptAt === null || Math.abs(Date.now() - lastAttemptAt) >= SYNC_INTERVAL_MS);

@@ -1,3 +1,5 @@
+import { formatCount } from '@/utils/wording';
+
 import { isProblem } from '../api/apiError';
 
 const USER_MESSAGES = {
@@ -9,7 +11,7 @@ const USER_MESSAGES = {
 
 function describeRateLimit(retryAfterSeconds) {
   const minuteCount = Math.max(1, Math.ceil(retryAfterSeconds / 60));
-  return `Too many attempts. Try again in ${minuteCount} ${minuteCount === 1 ? 'minute' : 'minutes'}.`;
+  return `Too many attempts. Try again in ${formatCount(minuteCount, 'minute')}.`;
 }
 
 export class SignInError extends Error {

@@ -1,5 +1,6 @@
+import { findFieldValue, getFieldValue } from '@/domain/fields';
 import { DEFAULT_JOB_DETAILS } from '@/domain/outbox/applyJobEntry';
-import { findFieldValue, isSameDetail } from '@/domain/outbox/records';
+import { isSameDetail } from '@/domain/outbox/records';
 
 import { requireActiveJob } from './entryRecorder';
 import { createId } from '../createId';
@@ -47,7 +48,7 @@ export function createJobActions({ recordEntries, clock }) {
       await recordEntries(jobId, (job) => {
         requireActiveJob(job);
         return Object.entries(valuesByKey)
-          .filter(([fieldKey, value]) => value !== (findFieldValue(job, fieldKey)?.value ?? null))
+          .filter(([fieldKey, value]) => value !== getFieldValue(job, fieldKey))
           .map(([fieldKey, value]) => buildFieldValueEntry(job, fieldKey, value));
       });
     },

@@ -1,6 +1,6 @@
 import { startEventSocket } from './eventSocket';
 
-const SYNC_INTERVAL_MS = 2 * 60_000;
+export const SYNC_INTERVAL_MS = 2 * 60_000;
 // A timer can fire a moment early, when the entry is not yet due.
 const RETRY_TIMER_MARGIN_MS = 100;
 

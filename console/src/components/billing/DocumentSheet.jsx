@@ -1,4 +1,5 @@
-import { CUSTOMER_LABELS, formatCustomerAddress, getStateLabel, KIND_LABELS } from '@/domain/documents/labels';
+import { formatAddress } from '@/domain/address';
+import { CUSTOMER_LABELS, getStateLabel, KIND_LABELS } from '@/domain/documents/labels';
 import { createIssuerSnapshot } from '@/domain/documents/snapshot';
 import { useFormatters } from '@console/hooks/useFormatters';
 import { useOrganization } from '@console/hooks/useOrganization';
@@ -59,7 +60,7 @@ export function DocumentSheet({ document }) {
         <div>
           <h3 className="section-label mb-1">{CUSTOMER_LABELS[kind]}</h3>
           <p className="text-base font-bold">{customer.name}</p>
-          <DetailLines lines={[formatCustomerAddress(customer), customer.phone, customer.email]} />
+          <DetailLines lines={[formatAddress(customer), customer.phone, customer.email]} />
         </div>
       )}
       <LineItemTable document={document} />

@@ -1,8 +1,8 @@
 import { ArrowLeft, ArrowRight, FileText, UserRoundPen, UserRoundX } from 'lucide-react';
 import { useNavigate } from 'react-router';
 
+import { formatAddress } from '@/domain/address';
 import { isActiveStatus } from '@/domain/jobStatus';
-import { formatAddress } from '@console/components/job/formatAddress';
 import { RETURN_ACTION } from '@console/components/job/StatusMenu';
 import { MenuList, StatusPill } from '@console/components/ui';
 import { useFormatters } from '@console/hooks/useFormatters';

@@ -1,5 +1,6 @@
 import { Link } from 'react-router';
 
+import { formatAddress } from '@/domain/address';
 import { createCallUrl, createEmailUrl, getDialableNumber } from '@/domain/contactUrls';
 import { calculateMinutesOnSite } from '@/domain/timeOnSite';
 import { formatDuration } from '@/utils/dateFormats';
@@ -9,7 +10,6 @@ import { useClockValue } from '@console/hooks/useNow';
 import { getDay } from '@console/utils/zonedTime';
 
 import { DetailList } from './DetailList';
-import { formatAddress } from './formatAddress';
 
 export function DetailsCard({ job }) {
   const { timeZone, formatDate, formatDateTime, formatTimeWindow } = useFormatters();

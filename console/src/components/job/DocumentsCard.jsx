@@ -1,5 +1,6 @@
 import { Link } from 'react-router';
 
+import { KIND_LABELS } from '@/domain/documents/labels';
 import { DocumentStatePill } from '@console/components/billing/DocumentStatePill';
 import { Card } from '@console/components/ui';
 import { useFormatters } from '@console/hooks/useFormatters';
@@ -19,7 +20,7 @@ export function DocumentsCard({ documents }) {
             >
               <span className="min-w-0 flex-1">
                 <span className="block font-semibold">
-                  {document.kind === 'quote' ? 'Quote' : 'Invoice'} {document.number}
+                  {KIND_LABELS[document.kind]} {document.number}
                 </span>
                 <span className="tabular-nums text-muted">{formatMoney(document.total, document.currency)}</span>
               </span>

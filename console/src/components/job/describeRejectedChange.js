@@ -1,3 +1,4 @@
+import { KIND_LABELS } from '@/domain/documents/labels';
 import { calculateTotals } from '@/domain/documents/totals';
 import { formatFieldValue } from '@/domain/fields';
 import { STATUS_LABELS } from '@/domain/jobStatus';
@@ -67,7 +68,7 @@ function describeDocument({ op, payload: { kind, number, currency, lineItems } }
     `${line.quantity} × ${formatAmount(line.unitPriceCents)}, ${line.taxRatePct}% tax`,
   ]);
   return {
-    title: `${kind === 'quote' ? 'Quote' : 'Invoice'} ${number ?? 'draft'}`,
+    title: `${KIND_LABELS[kind] ?? 'Document'} ${number ?? 'draft'}`,
     details: [...lines, ['Total', formatAmount(calculateTotals(lineItems).total)]],
   };
 }

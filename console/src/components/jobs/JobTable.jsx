@@ -1,5 +1,6 @@
 import { TriangleAlert } from 'lucide-react';
 
+import { formatLocality } from '@/domain/address';
 import { isActiveStatus } from '@/domain/jobStatus';
 import { CellText, Pill, StatusPill, Table } from '@console/components/ui';
 import { useFormatters } from '@console/hooks/useFormatters';
@@ -36,7 +37,7 @@ export const SCHEDULE_COLUMN = { header: 'Scheduled', render: (job) => <Schedule
 
 export const ADDRESS_COLUMN = {
   header: 'Address',
-  render: (job) => <CellText detail={[job.town, job.postcode].filter(Boolean).join(' ')}>{job.address}</CellText>,
+  render: (job) => <CellText detail={formatLocality(job)}>{job.address}</CellText>,
 };
 
 const COLUMNS = [

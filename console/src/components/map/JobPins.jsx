@@ -1,7 +1,7 @@
 import { X } from 'lucide-react';
 import { useState } from 'react';
 
-import { formatAddress } from '@console/components/job/formatAddress';
+import { formatAddress } from '@/domain/address';
 import { IconButton } from '@console/components/ui';
 
 import { clusterJobs } from './clusterJobs';

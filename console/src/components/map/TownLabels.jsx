@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { fetchJson } from '@console/api/client';
 import { queryKeys } from '@console/api/queryKeys';
-import { useDebouncedValue } from '@console/hooks/useDebouncedValue';
 
 import { useMap } from './MapCanvas';
 import { MapMarker } from './MapMarker';

@@ -6,7 +6,7 @@ const ANTARCTICA_ID = '010';
 const UNITED_STATES_ID = '840';
 
 /** Keeps a ring continuous across the antimeridian, where Leaflet would draw a line around the world. */
-export function unwrapRing(ring) {
+function unwrapRing(ring) {
   let previousLng = ring[0][0];
   return ring.map(([lng, lat]) => {
     previousLng += wrapLongitude(lng - previousLng);
