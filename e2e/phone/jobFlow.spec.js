@@ -1,8 +1,8 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/onSite';
+import { openTab } from '../support/workerSteps';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getJobRow = (page, status) => page.getByRole('button', { name: `Harbor Dental, ${status}` });
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function travelAndArrive(page) {
   await getButton(page, 'Start travel').click();

@@ -1,4 +1,5 @@
 import { captureScreen, expect, test } from '../support/fixtures';
+import { getButton } from '../support/onSite';
 
 const ATTEMPTS_BEFORE_FAILED = 8;
 
@@ -10,7 +11,6 @@ const LONG_JOB = {
   description: 'Both boilers lock out overnight. Sign in with security, who will escort you to the roof. '.repeat(3),
 };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const openJob = (page, customerName) => page.getByRole('button', { name: new RegExp(`^${customerName}`) }).click();
 const addHours = (hours) => new Date(Math.round(Date.now() / 900_000) * 900_000 + hours * 3_600_000).toISOString();
 

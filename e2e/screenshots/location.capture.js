@@ -1,6 +1,7 @@
 import { createCompany } from '../../testing/server';
 import { captureScreen, expect, test } from '../support/fixtures';
 import { importPostcodes } from '../support/postcodes';
+import { openTab } from '../support/workerSteps';
 
 const HOUR_MS = 3_600_000;
 
@@ -23,7 +24,6 @@ const JOBS = [
   },
 ];
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
 const pressButton = (page, name) => page.getByRole('button', { name }).click();
 const fillInput = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
 

@@ -5,6 +5,8 @@ import { drawSignature, getButton } from './onSite';
 export const getJobCard = (page, customerName, statusLabel = '') =>
   getButton(page, new RegExp(`^${customerName}, ${statusLabel}`));
 
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
 export const returnToJobList = (page) => getButton(page, 'Back').click();
 
 export async function pauseJob(page, reason) {
