@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
 
 import { createHttpApi } from '@/services/api/httpApi';
 
@@ -85,4 +86,32 @@ test('a 400 kB photo uploads at 200 kbit/s, although that takes longer than the 
   });
 
   await expect(api.uploadPhoto('token', 'job', createPhoto(400_000))).resolves.toEqual({ id: 'photo' });
+});
+
+describe('a gzipped pull page', () => {
+  const page = { cursor: '1', epoch: 'epoch', jobs: [{ id: 'job' }] };
+  const body = gzipSync(JSON.stringify(page));
+  const headers = { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' };
+
+  test('arrives although it takes longer than the timeout', async () => {
+    const timeoutMs = 2000;
+    async function writeBytesSlowly(request, response) {
+      response.writeHead(200, headers);
+      for (const byte of body) {
+        response.write(Buffer.of(byte));
+        await sleep((2 * timeoutMs) / body.length);
+      }
+      response.end();
+    }
+    const api = await startStubServer(writeBytesSlowly, { timeoutMs });
+
+    await expect(api.pullChanges('token', {})).resolves.toEqual(page);
+  });
+
+  test('times out when its body stalls', async () => {
+    const writeFirstBytes = (request, response) => response.writeHead(200, headers).write(body.subarray(0, 20));
+    const api = await startStubServer(writeFirstBytes, { timeoutMs: SHORT_TIMEOUT_MS });
+
+    await expect(api.pullChanges('token', {})).rejects.toMatchObject({ kind: 'timeout' });
+  });
 });

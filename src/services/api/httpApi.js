@@ -21,13 +21,13 @@ function parseEvent(frame) {
  * failure is an `ApiError`. The shapes are those of `schema.d.ts`.
  */
 export function createHttpApi({ baseUrl, timeoutMs, WebSocketClass = globalThis.WebSocket }) {
-  const { request, transferFile } = createHttpClient({ baseUrl, timeoutMs });
+  const { request, requestWithStallTimeout } = createHttpClient({ baseUrl, timeoutMs });
 
   const post = (url, data, isExpectedReply, accessToken) =>
     request({ method: 'POST', url, data, isExpectedReply, accessToken });
 
   const upload = (accessToken, url, fields) =>
-    transferFile({
+    requestWithStallTimeout({
       method: 'POST',
       url,
       accessToken,
@@ -41,7 +41,7 @@ export function createHttpApi({ baseUrl, timeoutMs, WebSocketClass = globalThis.
     logout: (refreshToken) => post('/auth/logout', { refreshToken }, checks.isNoContent),
 
     pullChanges: (accessToken, params) =>
-      request({ method: 'GET', url: '/sync', params, accessToken, isExpectedReply: checks.isSyncPage }),
+      requestWithStallTimeout({ method: 'GET', url: '/sync', params, accessToken, isExpectedReply: checks.isSyncPage }),
     pushOutbox: (accessToken, batch) =>
       post('/sync/outbox', batch, (data) => checks.hasResultForEachEntry(data, batch.entries), accessToken),
 
@@ -49,7 +49,7 @@ export function createHttpApi({ baseUrl, timeoutMs, WebSocketClass = globalThis.
     uploadSignature: (accessToken, jobId, fields) => upload(accessToken, `/jobs/${jobId}/signature`, fields),
     async downloadFile(accessToken, remotePath) {
       const config = { method: 'GET', url: remotePath, responseType: 'arraybuffer', accessToken };
-      return new Uint8Array(await transferFile({ ...config, isExpectedReply: checks.isImage }));
+      return new Uint8Array(await requestWithStallTimeout({ ...config, isExpectedReply: checks.isImage }));
     },
 
     lookupPostcode: (accessToken, code, { signal } = {}) =>

@@ -68,8 +68,8 @@ export function createHttpClient({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
     throw new ApiError('unexpected_reply', { message, status: response.status });
   }
 
-  /** Like `request`, but the timeout applies to time without progress, so a large file can take longer. */
-  async function transferFile(config) {
+  /** Like `request`, but the timeout applies to time without progress, so a large body can take longer. */
+  async function requestWithStallTimeout(config) {
     const stallTimer = createStallTimer(timeoutMs);
     try {
       return await request({ ...config, ...stallTimer.config });
@@ -78,5 +78,5 @@ export function createHttpClient({ baseUrl, timeoutMs = REQUEST_TIMEOUT_MS }) {
     }
   }
 
-  return { request, transferFile };
+  return { request, requestWithStallTimeout };
 }

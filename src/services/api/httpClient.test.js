@@ -1,14 +1,14 @@
 import axios from 'axios';
 
-import { createHttpClient } from './httpClient';
+import { createHttpApi } from './httpApi';
 
 const originalAdapter = axios.defaults.adapter;
 
 /** Starts a call that is never answered, and resolves to the configuration that axios would send. */
-function captureRequestConfig(methodName) {
+function captureRequestConfig(startCall) {
   return new Promise((resolve) => {
     axios.defaults.adapter = (config) => new Promise(() => resolve(config));
-    createHttpClient({ baseUrl: 'https://dispatch.example.com' })[methodName]({ method: 'GET', url: '/sync' });
+    startCall(createHttpApi({ baseUrl: 'https://dispatch.example.com' }));
   });
 }
 
@@ -19,11 +19,15 @@ afterEach(() => {
 });
 
 test('a request times out after 10 seconds', async () => {
-  expect(await captureRequestConfig('request')).toMatchObject({ timeout: 10_000 });
+  expect(await captureRequestConfig((api) => api.logout('token'))).toMatchObject({ timeout: 10_000 });
 });
 
-test('a file transfer is aborted 10 seconds after its last progress', async () => {
-  const { signal, onDownloadProgress } = await captureRequestConfig('transferFile');
+test.each([
+  ['a pull', (api) => api.pullChanges('token', {})],
+  ['a file download', (api) => api.downloadFile('token', '/jobs/job/photos/photo')],
+])('%s is aborted 10 seconds after its last progress', async (_name, startCall) => {
+  const { timeout, signal, onDownloadProgress } = await captureRequestConfig(startCall);
+  expect(timeout).toBe(0);
   jest.advanceTimersByTime(9000);
   onDownloadProgress();
 
