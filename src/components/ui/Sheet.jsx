@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useModalQueue } from '@/hooks/useModalQueue';
 
 import { SheetPanel } from './SheetPanel';
+import { ModalErrorToast } from './ToastHost';
 
 const SetChildPanelContext = createContext(null);
 
@@ -18,6 +19,7 @@ function SheetModal(panelProps) {
           <SheetPanel {...panelProps} isCovered={childPanelProps !== null} />
         </SetChildPanelContext>
         {childPanelProps && <SheetPanel {...childPanelProps} />}
+        <ModalErrorToast />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,7 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Keyboard, Modal, View } from 'react-native';
 
+import { showErrorToast } from '@/utils/toast';
+
 import { Sheet } from './Sheet';
+import { ToastHost } from './ToastHost';
 
 function SiblingSheets({ isFirstVisible }) {
   return (
@@ -88,5 +91,39 @@ describe('a child sheet', () => {
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
     expect(onChildClose).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('an error toast raised while a sheet is open', () => {
+  function SheetWithToastHost({ isVisible }) {
+    return (
+      <View>
+        <Sheet isVisible={isVisible} title="Reason" />
+        <ToastHost />
+      </View>
+    );
+  }
+
+  beforeEach(() => {
+    jest.useFakeTimers();
+    render(<SheetWithToastHost isVisible />);
+    act(() => showErrorToast('Save failed'));
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test("is shown inside the sheet's modal for 5 seconds", async () => {
+    const modal = within(screen.UNSAFE_getByType(Modal));
+
+    await act(() => jest.advanceTimersByTimeAsync(4999));
+    expect(modal.getByText('Save failed')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(1));
+    expect(modal.queryByText('Save failed')).not.toBeOnTheScreen();
+  });
+
+  test('stays visible after the sheet closes', async () => {
+    await screen.rerenderAsync(<SheetWithToastHost isVisible={false} />);
+
+    expect(screen.getByText('Save failed')).toBeOnTheScreen();
   });
 });
