@@ -69,3 +69,20 @@ test('axe finds no violation in the job form with its errors', async ({ consoleP
   await expect(page.getByText('Enter the street address.')).toBeVisible();
   await expectNoAxeViolations(page);
 });
+
+test('axe finds no violation on the not-found page', async ({ consolePage: page }) => {
+  await openLivePage(page, '/no-such-page');
+
+  await expect(page.getByRole('heading', { name: 'Page not found' })).toBeVisible();
+  await expectNoAxeViolations(page);
+});
+
+test('axe finds no violation in the expired-session dialog', async ({ consolePage: page }) => {
+  await openLivePage(page, '/board');
+
+  await page.context().clearCookies();
+  await page.getByRole('combobox', { name: 'Search jobs' }).fill('harbor');
+
+  await expect(page.getByRole('dialog').getByLabel('Password')).toBeVisible();
+  await expectNoAxeViolations(page);
+});
