@@ -33,7 +33,7 @@ test('acceptance 7: issued documents are locked', async ({ company, worker, phon
 
   await page.getByText(LABOR.description).click();
 
-  await expect(page.getByText("An issued invoice can't be changed.")).toBeVisible();
+  await expect(page.getByText('An issued invoice can’t be changed.')).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
   await expect(page.getByRole('button', { name: /Add item|Save draft|Labor/ })).toHaveCount(0);
 });

@@ -10,7 +10,7 @@ async function openSignature({ company, worker, phone }) {
 }
 
 async function acceptAs(page, signerName) {
-  await page.getByLabel("Signer's name").fill(signerName);
+  await page.getByLabel('Signer’s name').fill(signerName);
   await getButton(page, 'Accept').click();
 }
 

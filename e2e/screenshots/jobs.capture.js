@@ -67,7 +67,7 @@ test('job list', async ({ phone, company, worker }) => {
 test('job list before the first download', async ({ phone, worker }) => {
   await phone.page.route('**/sync*', (route) => route.abort());
   await phone.signIn(worker);
-  await captureOnceVisible(phone.page, "haven't downloaded", 'job-list-error');
+  await captureOnceVisible(phone.page, 'haven’t downloaded', 'job-list-error');
 
   await phone.page.route('**/sync*', () => {});
   await getButton(phone.page, 'Try again').click();
@@ -156,7 +156,7 @@ test('settings', async ({ phone, company, worker }) => {
   await travelAndArrive(page);
   await page.getByRole('tab', { name: 'Settings' }).click();
   for (let attempt = 0; attempt < ATTEMPTS_BEFORE_FAILED; attempt += 1) await getButton(page, 'Sync now').click();
-  await expect(page.getByText("Couldn't sync")).toBeHidden({ timeout: 10_000 });
+  await expect(page.getByText('Couldn’t sync')).toBeHidden({ timeout: 10_000 });
   await captureOnceVisible(page, 'Retry', 'settings-failed');
   await getButton(page, 'Sign out').click();
   await captureOnceVisible(page, 'Sign out anyway', 'settings-sign-out');

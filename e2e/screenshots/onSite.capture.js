@@ -87,8 +87,8 @@ test('fields, signature and completion', async ({ server, company, worker, phone
   await getButton(page, /^Signature/).click();
   await captureScreen(page, 'signature-empty');
   await drawSignature(page);
-  await page.getByLabel("Signer's name").fill('Sam Lee');
-  await page.getByLabel("Signer's name").blur();
+  await page.getByLabel('Signer’s name').fill('Sam Lee');
+  await page.getByLabel('Signer’s name').blur();
   await captureScreen(page, 'signature');
   await getButton(page, 'Accept').click();
 

@@ -26,7 +26,7 @@ export async function saveFieldOption(page, label, option) {
 export async function collectSignature(page, signerName) {
   await getButton(page, /^Signature/).click();
   await drawSignature(page);
-  await page.getByLabel("Signer's name").fill(signerName);
+  await page.getByLabel('Signer’s name').fill(signerName);
   await getButton(page, 'Accept').click();
 }
 

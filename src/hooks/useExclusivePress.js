@@ -22,7 +22,7 @@ export function useExclusivePress(onPress) {
       await result;
     } catch (error) {
       logger.error('Press handler rejected:', error.message);
-      showErrorToast("That didn't work. Try again.");
+      showErrorToast('That didn’t work. Try again.');
     } finally {
       isPendingRef.current = false;
       setIsPending(false);

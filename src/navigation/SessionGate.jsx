@@ -22,7 +22,7 @@ export function SessionGate() {
   if (status === 'loading') return <View className="flex-1 bg-header" />;
   return (
     <FailureScreen
-      title="Couldn't open your jobs"
+      title="Couldn’t open your jobs"
       message="Nothing was erased. Check that the phone has free storage, then try again."
       onRetry={restore}
     />

@@ -24,7 +24,7 @@ const SCREEN_FORMS = [
   REPORT_FORM,
   FOLLOW_UP_FORM,
   { name: 'Job fields', Screen: EditFieldsScreen, label: 'Serial number' },
-  { name: 'Signature', Screen: SignatureScreen, label: "Signer's name" },
+  { name: 'Signature', Screen: SignatureScreen, label: 'Signer’s name' },
   { name: 'Edit details', Screen: JobFormScreen, label: 'Description' },
   { name: 'Invoice line', Screen: DocumentScreen, label: 'Description', openLabel: /^Add item/ },
 ];

@@ -54,7 +54,7 @@ export function ConfirmCompletionSheet({ job, onClose }) {
     <Sheet
       isVisible
       title="Complete this job?"
-      subtitle={`The fields, photos and signature for ${job.customerName} can't be changed afterwards.`}
+      subtitle={`The fields, photos and signature for ${job.customerName} can’t be changed afterwards.`}
       footer={footer}
       onClose={onClose}
     />

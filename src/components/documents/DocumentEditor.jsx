@@ -108,7 +108,7 @@ export function DocumentEditor({ job, documentId, savedDraft, defaultKind, organ
       <ConfirmSheet
         isVisible={openSheet === 'delete'}
         title="Delete this draft?"
-        message="It hasn't been issued, so it leaves no gap in your numbers."
+        message="It hasn’t been issued, so it leaves no gap in your numbers."
         confirmLabel="Delete"
         cancelLabel="Keep it"
         isDestructive

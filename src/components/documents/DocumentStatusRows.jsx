@@ -40,12 +40,12 @@ export function DocumentStatusRows({ job, document }) {
       )}
       {document.emailState && <EmailRow document={document} />}
       {document.isPending && (
-        <ListRow icon={CloudUpload} title="Waiting to sync" subtitle="It's final, and saved on this phone." />
+        <ListRow icon={CloudUpload} title="Waiting to sync" subtitle="It’s final, and saved on this phone." />
       )}
       <ListRow
         icon={Lock}
         title="Read-only"
-        subtitle={`An issued ${document.kind} can't be changed.${document.needsReview ? ' The office will review this one.' : ''}`}
+        subtitle={`An issued ${document.kind} can’t be changed.${document.needsReview ? ' The office will review this one.' : ''}`}
       />
     </RowGroup>
   );

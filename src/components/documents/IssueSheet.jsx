@@ -39,7 +39,7 @@ export function IssueSheet({ kind, total, job, canSendEmail, onIssue, onClose })
     <ConfirmSheet
       isVisible
       title={`Issue this ${kind} for ${total}?`}
-      message={`It's made out to ${job.customerName}, gets its number now, and can't be changed afterwards.`}
+      message={`It’s made out to ${job.customerName}, gets its number now, and can’t be changed afterwards.`}
       confirmLabel={shouldEmail ? 'Issue and email' : `Issue ${kind}`}
       cancelLabel="Keep editing"
       onConfirm={confirmIssue}
@@ -48,14 +48,14 @@ export function IssueSheet({ kind, total, job, canSendEmail, onIssue, onClose })
       {canSendEmail && <Checkbox label="Email it to the customer" isChecked={shouldEmail} onChange={setShouldEmail} />}
       {shouldEmail && (
         <TextField
-          label="Customer's email"
+          label="Customer’s email"
           inputMode="email"
           autoCapitalize="none"
           autoCorrect={false}
           autoFocus={!job.contactEmail}
           value={email}
           error={emailError}
-          hint={isOnline ? null : "It's sent once you're back online."}
+          hint={isOnline ? null : 'It’s sent once you’re back online.'}
           onChangeText={changeEmail}
         />
       )}

@@ -30,7 +30,7 @@ export function SourceQuoteLink({ documents, content, onConvert }) {
     <Banner
       tone="info"
       icon={FileText}
-      title={`Quote ${convertibleQuote.number} isn't invoiced yet`}
+      title={`Quote ${convertibleQuote.number} isn’t invoiced yet`}
       actions={[{ label: 'Use its items', onPress: () => onConvert(convertQuote(convertibleQuote, createId)) }]}
     />
   );

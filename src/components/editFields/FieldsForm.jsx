@@ -90,7 +90,7 @@ export function FieldsForm({ title, job, focusFieldKey }) {
         </View>
       ))}
       {definitions.length === 0 && !isLoading && (
-        <Text color="muted">Your office hasn&apos;t set up any job fields. You can still add photos.</Text>
+        <Text color="muted">Your office hasn’t set up any job fields. You can still add photos.</Text>
       )}
       <PhotosField job={job} />
     </FormScreen>

@@ -48,6 +48,6 @@ export function ContactButton({ job, action }) {
   const { icon, verb, appName, createUrl, isAvailable } = CONTACT_ACTIONS[action];
   if (!isAvailable(job)) return null;
 
-  const openApp = () => links.openUrl(createUrl(job)).catch(() => showErrorToast(`Couldn't open a ${appName} app.`));
+  const openApp = () => links.openUrl(createUrl(job)).catch(() => showErrorToast(`Couldn’t open a ${appName} app.`));
   return <IconButton icon={icon} label={`${verb} ${job.customerName}`} onPress={openApp} />;
 }

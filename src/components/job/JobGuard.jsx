@@ -15,7 +15,7 @@ export function JobGuard({
   title,
   isStatusAllowed = isActiveStatus,
   isStatusEditable = isStatusAllowed,
-  retainedMessage = "What you entered can't be saved. Copy anything you need before you close this.",
+  retainedMessage = 'What you entered can’t be saved. Copy anything you need before you close this.',
   children,
 }) {
   const { job, currentJob, isRetained, retention, isLoading, isError, refetch } = useRetainedJob(

@@ -18,12 +18,12 @@ const EXPLANATIONS = {
   cancelled: {
     icon: CircleX,
     title: 'This job was cancelled',
-    message: "It can't be changed any more. Anything you saved on it still reaches the office.",
+    message: 'It can’t be changed any more. Anything you saved on it still reaches the office.',
   },
-  completed: { icon: CircleCheck, title: 'This job is completed', message: "It can't be changed any more." },
+  completed: { icon: CircleCheck, title: 'This job is completed', message: 'It can’t be changed any more.' },
   unreadable: {
     icon: CircleAlert,
-    title: "Couldn't open this job",
+    title: 'Couldn’t open this job',
     message: 'Your saved work is safe on this phone.',
   },
 };

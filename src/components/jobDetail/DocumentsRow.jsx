@@ -18,7 +18,7 @@ export function DocumentsRow({ job }) {
   const { languageTag } = useAdapters().locale.getLocale();
 
   if (!isBillableStatus(job.status)) {
-    return <ListRow icon={ReceiptText} title={TITLE} subtitle="A cancelled job can't be billed" />;
+    return <ListRow icon={ReceiptText} title={TITLE} subtitle="A cancelled job can’t be billed" />;
   }
 
   const draft = job.documents.filter(({ state, authorId }) => state === 'draft' && authorId === worker.id).pop();

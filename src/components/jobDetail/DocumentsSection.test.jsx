@@ -44,7 +44,7 @@ describe('DocumentsRow', () => {
   it('is not a button on a cancelled job', async () => {
     await renderWithJob(DocumentsRow, { status: 'cancelled' });
 
-    expect(screen.getByText("A cancelled job can't be billed")).toBeOnTheScreen();
+    expect(screen.getByText('A cancelled job can’t be billed')).toBeOnTheScreen();
     expect(screen.queryByRole('button')).toBeNull();
   });
 });

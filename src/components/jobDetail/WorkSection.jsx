@@ -51,7 +51,7 @@ function PhotosRow({ job }) {
         subtitle={joinDetails(
           `${job.photos.length} of ${LIMITS.photoCount}`,
           pendingCount > 0 && `${pendingCount} waiting to upload`,
-          failedCount > 0 && `${failedCount} couldn't upload`,
+          failedCount > 0 && `${failedCount} couldn’t upload`,
         )}
         subtitleColor={failedCount > 0 ? 'danger' : 'muted'}
         trailing={<Icon icon={Plus} color="outline" size={20} />}

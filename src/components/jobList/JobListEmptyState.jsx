@@ -27,14 +27,14 @@ export function JobListEmptyState({ filter, isSearching, isLoading, isError, onR
   }
   if (isError) {
     return (
-      <EmptyState icon={CircleAlert} title="Couldn't open your jobs" message="Your saved work is safe on this phone.">
+      <EmptyState icon={CircleAlert} title="Couldn’t open your jobs" message="Your saved work is safe on this phone.">
         <Button label="Try again" onPress={onReload} />
       </EmptyState>
     );
   }
   if (!isDownloaded) {
     return (
-      <EmptyState icon={CloudOff} title="Your jobs haven't downloaded yet" message="Check your signal, then try again.">
+      <EmptyState icon={CloudOff} title="Your jobs haven’t downloaded yet" message="Check your signal, then try again.">
         <Button label="Try again" onPress={onSync} />
       </EmptyState>
     );

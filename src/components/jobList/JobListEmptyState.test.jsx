@@ -21,7 +21,7 @@ test('is a skeleton while the jobs load', async () => {
 
 test('a read error is not shown as having no jobs', async () => {
   await renderEmptyState({ isError: true });
-  expect(screen.getByText("Couldn't open your jobs")).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t open your jobs')).toBeOnTheScreen();
 });
 
 test('a failed first download is not shown as having no jobs', async () => {
@@ -32,5 +32,5 @@ test('a failed first download is not shown as having no jobs', async () => {
 
   await renderEmptyState({}, { environment });
 
-  expect(await screen.findByText("Your jobs haven't downloaded yet")).toBeOnTheScreen();
+  expect(await screen.findByText('Your jobs haven’t downloaded yet')).toBeOnTheScreen();
 });

@@ -36,8 +36,8 @@ function useSustainedCondition(condition, delayMs) {
 function describeProblem({ isOnline, isExpired, hasSyncError, failedCount }) {
   if (!isOnline) return { icon: CloudOff, tone: 'warning', summary: 'Offline' };
   if (isExpired) return { icon: KeyRound, tone: 'warning', summary: 'Sign in again' };
-  if (failedCount > 0) return { icon: CloudAlert, tone: 'danger', summary: `Couldn't send ${failedCount}` };
-  if (hasSyncError) return { icon: CloudAlert, tone: 'warning', summary: "Can't reach the office" };
+  if (failedCount > 0) return { icon: CloudAlert, tone: 'danger', summary: `Couldn’t send ${failedCount}` };
+  if (hasSyncError) return { icon: CloudAlert, tone: 'warning', summary: 'Can’t reach the office' };
   return null;
 }
 

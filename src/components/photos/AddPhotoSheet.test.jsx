@@ -72,7 +72,7 @@ test('an unreadable image is reported and the others are added', async () => {
 
   pressButton('Choose from gallery');
 
-  await screen.findByText(/1 photo added, 1 not added. A photo couldn't be read/);
+  await screen.findByText(/1 photo added, 1 not added. A photo couldn’t be read/);
   expect(await listPhotos()).toHaveLength(1);
 });
 

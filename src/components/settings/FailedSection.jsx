@@ -23,7 +23,7 @@ export function FailedSection() {
 
   return (
     <View>
-      <SectionLabel color="danger">{"Couldn't send"}</SectionLabel>
+      <SectionLabel color="danger">Couldn’t send</SectionLabel>
       <RowGroup>{failedEntries.map(renderRow)}</RowGroup>
     </View>
   );

@@ -21,7 +21,7 @@ function describeSignOut({ pendingCount, draftCount }) {
   ];
   return {
     title: `You have ${unsentWork.filter(Boolean).join(' and ')}`,
-    message: "The office won't get this work until you sign in on this phone again. Nobody else can see it meanwhile.",
+    message: 'The office won’t get this work until you sign in on this phone again. Nobody else can see it meanwhile.',
     confirmLabel: 'Sign out anyway',
     isDestructive: true,
   };

@@ -104,11 +104,11 @@ export function SignatureForm({ title, job }) {
         ref={padRef}
         strokes={strokes}
         isHeightFixed={isTyping}
-        hint={strokes.length > 0 && !hasInk ? "A dot isn't a signature" : 'Sign above the line'}
+        hint={strokes.length > 0 && !hasInk ? 'A dot isn’t a signature' : 'Sign above the line'}
         onChange={draft.setValues}
       />
       <TextField
-        label="Signer's name"
+        label="Signer’s name"
         value={draft.values.signerName}
         error={nameError}
         autoCapitalize="words"

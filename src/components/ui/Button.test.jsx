@@ -30,5 +30,5 @@ test('a rejection that the handler does not catch is shown', async () => {
 
   fireEvent.press(screen.getByRole('button'));
 
-  expect(await screen.findByText("That didn't work. Try again.")).toBeOnTheScreen();
+  expect(await screen.findByText('That didn’t work. Try again.')).toBeOnTheScreen();
 });

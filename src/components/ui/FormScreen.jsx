@@ -64,7 +64,7 @@ export function FormScreen({
       {draft && (
         <ConfirmSheet
           title="Discard your changes?"
-          message="What you entered here hasn't been saved."
+          message="What you entered here hasn’t been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
           isDestructive

@@ -225,7 +225,7 @@ describe('issuing', () => {
   it('does not issue with an invalid email address', async () => {
     const { getDocuments } = await renderDocument({ ...mailingOptions, job: { contactEmail: 'sam@example.com' } });
     await pressButton('Issue');
-    typeInto({ "Customer's email": 'sam@' });
+    typeInto({ 'Customer’s email': 'sam@' });
 
     await pressButton('Issue and email');
 

@@ -97,7 +97,7 @@ test("a completed job's photos can be neither captioned nor deleted", async () =
 
 test('a photo that could not be downloaded offline appears on reconnect', async () => {
   const { api, setOnline } = await renderViewer();
-  await screen.findByText(/It downloads when you're back online/);
+  await screen.findByText(/It downloads when you’re back online/);
 
   jest.spyOn(api, 'downloadFile').mockResolvedValue(Uint8Array.of(1));
   await act(async () => setOnline(true));
@@ -108,5 +108,5 @@ test('a photo that could not be downloaded offline appears on reconnect', async 
 test('explains a photo that another phone has not uploaded', async () => {
   await renderViewer({ remotePath: null });
 
-  expect(await screen.findByText(/hasn't uploaded it yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/hasn’t uploaded it yet/)).toBeOnTheScreen();
 });

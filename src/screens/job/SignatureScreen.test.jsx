@@ -38,7 +38,7 @@ const getAcceptButton = () => screen.getByRole('button', { name: 'Accept' });
 
 async function fillForm({ strokes = LINE, signerName = 'Sam Lee', pngContent = 'png' } = {}) {
   fireEvent(screen.getByTestId('signature-pad'), 'change', { strokes, pngDataUrl: createDataUrl(pngContent) });
-  fireEvent.changeText(screen.getByLabelText("Signer's name"), signerName);
+  fireEvent.changeText(screen.getByLabelText('Signer’s name'), signerName);
   await act(async () => {});
 }
 
@@ -139,7 +139,7 @@ test('typing the name does not move the ink off the pad', async () => {
   resizeArea(300);
 
   // The job's summary is hidden on focus, before the keyboard takes its space.
-  fireEvent(screen.getByLabelText("Signer's name"), 'focus');
+  fireEvent(screen.getByLabelText('Signer’s name'), 'focus');
   resizeArea(390);
 
   expect(area.findAllByType('View').find(({ props }) => props.style?.height)).toHaveStyle({ height: 300 });

@@ -42,7 +42,7 @@ test('Sync now says when it did not get through', async () => {
 
   await pressButton('Sync now');
 
-  expect(await screen.findByText(/^Couldn't sync/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Couldn’t sync/)).toBeOnTheScreen();
 });
 
 test('a failed item names its job and reason, and Retry sends it', async () => {
@@ -55,7 +55,7 @@ test('a failed item names its job and reason, and Retry sends it', async () => {
 
   await pressButton('Retry');
 
-  await waitFor(() => expect(screen.queryByText("Couldn't send")).not.toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText('Couldn’t send')).not.toBeOnTheScreen());
   expect(api.entries).toHaveLength(1);
 });
 

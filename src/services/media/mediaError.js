@@ -1,9 +1,9 @@
 import { getSaveErrorMessage } from '@/services/sync/actionError';
 
 const USER_MESSAGES = {
-  unreadable_image: "A photo couldn't be read. Choose another one, or take it again.",
-  write_failed: "The image couldn't be saved. Your phone may be full: free up some space and try again.",
-  picker_failed: "That couldn't be opened on this phone. Try the other option.",
+  unreadable_image: 'A photo couldn’t be read. Choose another one, or take it again.',
+  write_failed: 'The image couldn’t be saved. Your phone may be full: free up some space and try again.',
+  picker_failed: 'That couldn’t be opened on this phone. Try the other option.',
 };
 
 export class MediaError extends Error {
