@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -24,6 +25,9 @@ const (
 	idleTimeout     = 90 * time.Second
 	shutdownTimeout = 20 * time.Second
 	maxHeaderBytes  = 64 << 10
+	// heapBallastBytes is a floor under the live heap. With the few megabytes of an idle server, the garbage collector
+	// would run during every large pull. The ballast is never written, so it is not resident.
+	heapBallastBytes = 48 << 20
 )
 
 func (p Program) serve(ctx context.Context, args []string) error {
@@ -41,6 +45,7 @@ func (p Program) serve(ctx context.Context, args []string) error {
 		return err
 	}
 	defer instance.Close()
+	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return serveHTTP(ctx, "LISTEN_ADDR", settings.ListenAddr, instance.Handler(), logger) })

@@ -45,6 +45,7 @@ func (tx *writeTx) loadPush(ctx context.Context, entries []domain.Entry) (*domai
 		entryIDs[index], jobIDs[entry.JobID] = entry.ID, struct{}{}
 	}
 	push := &domain.Push{Actor: tx.actor, Now: tx.now}
+	tx.queue(useCachedPlans)
 	// A concurrent replay waits for this lock, and then finds the stored results.
 	tx.queue(`SELECT pg_advisory_xact_lock(hashtextextended($1, 0))`, tx.actor.WorkerID.String())
 	tx.queueResultLoads(push, entryIDs)

@@ -3,17 +3,23 @@ package store
 import (
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgtype"
 )
 
-// registerTypes makes a connection read times in UTC and exchange uuid.UUID values as bytes.
+// registerTypes makes a connection read times in UTC, exchange uuid.UUID values as bytes, and use the faster JSON
+// implementation for the record sets that a write sends.
 func registerTypes(types *pgtype.Map) {
 	utcCodec := &pgtype.TimestamptzCodec{ScanLocation: time.UTC}
 	types.RegisterType(&pgtype.Type{Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: utcCodec})
 	uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
 	types.RegisterType(uuidType)
 	types.RegisterType(&pgtype.Type{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}})
+	jsonCodec := &pgtype.JSONCodec{Marshal: json.Marshal, Unmarshal: json.Unmarshal}
+	jsonType := &pgtype.Type{Name: "json", OID: pgtype.JSONOID, Codec: jsonCodec}
+	types.RegisterType(jsonType)
+	types.RegisterType(&pgtype.Type{Name: "_json", OID: pgtype.JSONArrayOID, Codec: &pgtype.ArrayCodec{ElementType: jsonType}})
 }
 
 // uuidCodec exists because pgx otherwise converts each uuid.UUID to text and back, through database/sql's interfaces.
