@@ -5,17 +5,19 @@ import (
 	"github.com/oapi-codegen/runtime"
 )
 
-// replyCodec encodes with a faster implementation of encoding/json, because encoding is the largest part of a pull's
-// time in Go. Requests are still decoded by the standard library.
-type replyCodec struct {
-	runtime.StdJSONCodec
+// jsonCodec is a faster implementation of encoding/json, which would take the largest part of a pull's and of a push's
+// time in Go.
+type jsonCodec struct{}
+
+func (jsonCodec) Marshal(value any) ([]byte, error) {
+	return json.Marshal(value)
 }
 
-func (replyCodec) Marshal(value any) ([]byte, error) {
-	return json.Marshal(value)
+func (jsonCodec) Unmarshal(encoded []byte, value any) error {
+	return json.Unmarshal(encoded, value)
 }
 
 // The codec is process-wide and unsynchronized, so it is set before any server or test starts.
 func init() {
-	runtime.SetJSONCodec(replyCodec{})
+	runtime.SetJSONCodec(jsonCodec{})
 }

@@ -1,8 +1,9 @@
 package domain
 
 import (
-	"encoding/json"
 	"fmt"
+
+	"github.com/goccy/go-json"
 
 	"fielddispatch/internal/api"
 )
