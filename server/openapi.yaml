@@ -239,6 +239,7 @@ paths:
   /location/pings:
     post:
       operationId: createPings
+      x-handler-checks-session: true
       x-handler-validates-body: true
       tags: [worker]
       summary: Store location pings

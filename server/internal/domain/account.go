@@ -35,6 +35,14 @@ func (a Actor) IsDispatcher() bool {
 	return a.Role == api.RoleDispatcher
 }
 
+// CheckRole returns CodeForbidden unless the actor has role.
+func (a Actor) CheckRole(role api.Role) error {
+	if a.Role != role {
+		return Errorf(CodeForbidden, "the operation requires the %s role", role)
+	}
+	return nil
+}
+
 // SessionKind says how a session's secret travels.
 type SessionKind string
 

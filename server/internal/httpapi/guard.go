@@ -4,16 +4,12 @@ import (
 	"context"
 	"net/http"
 	"net/url"
-	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/go-chi/chi/v5"
 
-	"fielddispatch/internal/auth"
 	"fielddispatch/internal/domain"
 )
-
-const sessionCookieName = "fd_session"
 
 type exchangeKey struct{}
 
@@ -55,42 +51,6 @@ func (s *Server) guardOperation(next http.Handler) http.Handler {
 		ctx := context.WithValue(r.Context(), exchangeKey{}, &exchange{request: r, writer: w, session: session})
 		next.ServeHTTP(w, r.WithContext(ctx))
 	})
-}
-
-func (s *Server) authorize(r *http.Request, operation *operation) (domain.Session, error) {
-	if operation.tag == tagPublic {
-		return domain.Session{}, nil
-	}
-	session, err := s.authenticateRequest(r)
-	if err == nil && operation.tag != tagAccount && operation.tag != string(session.Actor.Role) {
-		err = domain.Errorf(domain.CodeForbidden, "the operation requires the %s role", operation.tag)
-	}
-	return session, err
-}
-
-// authenticateRequest uses the Authorization header if there is one, and otherwise the console's cookie.
-func (s *Server) authenticateRequest(r *http.Request) (domain.Session, error) {
-	if scheme, token, _ := strings.Cut(r.Header.Get("Authorization"), " "); strings.EqualFold(scheme, "Bearer") {
-		return s.authenticateAccessToken(r.Context(), token)
-	}
-	cookie, err := r.Cookie(sessionCookieName)
-	if err != nil {
-		return domain.Session{}, domain.Errorf(domain.CodeUnauthenticated, "an access token or a session cookie is required")
-	}
-	if r.Method != http.MethodGet {
-		if err := s.options.Browsers.checkOrigin(r); err != nil {
-			return domain.Session{}, err
-		}
-	}
-	return s.store.GetCookieSession(r.Context(), auth.HashToken(cookie.Value))
-}
-
-func (s *Server) authenticateAccessToken(ctx context.Context, token string) (domain.Session, error) {
-	sessionID, err := s.options.AccessTokens.Verify(token)
-	if err != nil {
-		return domain.Session{}, domain.Errorf(domain.CodeUnauthenticated, "the access token is invalid or expired")
-	}
-	return s.store.GetBearerSession(ctx, sessionID)
 }
 
 func limitBody(w http.ResponseWriter, r *http.Request, maxBodyBytes int64) error {

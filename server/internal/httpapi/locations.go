@@ -7,7 +7,7 @@ import (
 )
 
 func (s *Server) CreatePings(ctx context.Context, request api.CreatePingsRequestObject) (api.CreatePingsResponseObject, error) {
-	skippedCount, err := s.store.CreatePings(ctx, getActor(ctx), *request.Body)
+	skippedCount, err := s.store.CreatePings(ctx, getExchange(ctx).session.ID, *request.Body)
 	return api.CreatePings200JSONResponse{SkippedCount: skippedCount}, err
 }
 

@@ -133,6 +133,23 @@ func TestPingBelongsToTheSenderWhateverItsWorkerID(t *testing.T) {
 	testsupport.RequireEqual(t, getLocations(f.dispatcher, "/dispatch/locations")[0].WorkerID, f.worker.ID)
 }
 
+func TestPingsOfARevokedSessionAreNotStored(t *testing.T) {
+	f, recent := startShiftFixture(t)
+	f.dispatcher.Patch("/dispatch/workers/"+f.worker.ID.String(), testsupport.Object{"isActive": false}).RequireStatus(http.StatusOK)
+
+	f.worker.Post("/location/pings", []any{buildPing(1, recent)}).RequireProblem(domain.CodeUnauthenticated)
+
+	testsupport.RequireEqual(t, countPings(f.server), 0)
+}
+
+func TestPingsOfADispatcherAreNotStored(t *testing.T) {
+	f, recent := startShiftFixture(t)
+
+	f.dispatcher.Post("/location/pings", []any{buildPing(1, recent)}).RequireProblem(domain.CodeForbidden)
+
+	testsupport.RequireEqual(t, countPings(f.server), 0)
+}
+
 func TestWorkerOffShiftHasNoPositionAndNoLiveEvent(t *testing.T) {
 	f, recent := startShiftFixture(t)
 	setSharing(f.worker, false)

@@ -31,6 +31,8 @@ type operation struct {
 	tag               string
 	maxBodyBytes      int64
 	validationOptions *openapi3filter.Options
+	// isSessionCheckedByHandler leaves the lookup of an access token's session and role to the handler.
+	isSessionCheckedByHandler bool
 }
 
 var loadOperations = sync.OnceValues(func() (map[routeKey]*operation, error) {
@@ -69,5 +71,6 @@ func newOperation(route *routers.Route) *operation {
 		validationOptions: &openapi3filter.Options{
 			ExcludeRequestBody: extensions["x-handler-validates-body"] == true,
 		},
+		isSessionCheckedByHandler: extensions["x-handler-checks-session"] == true,
 	}
 }

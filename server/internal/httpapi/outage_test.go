@@ -28,6 +28,7 @@ func TestADatabaseOutageIsUnavailableAndNeverUnauthenticated(t *testing.T) {
 	f.stopDatabase(t)
 
 	f.pullWithToken(session.AccessToken).RequireProblem(domain.CodeUnavailable)
+	f.worker.Post("/location/pings", []any{}).RequireProblem(domain.CodeUnavailable)
 	f.postRefresh(session.RefreshToken).RequireProblem(domain.CodeUnavailable)
 	postLogin(f.server.NewClient(), f.worker.Username, testsupport.Password).RequireProblem(domain.CodeUnavailable)
 	browser.Get("/auth/session").RequireProblem(domain.CodeUnavailable)

@@ -11,7 +11,7 @@ import (
 // pingDeletionBatchSize bounds the size of one deleting transaction.
 const pingDeletionBatchSize = 10_000
 
-// DeleteOldPings deletes the pings and latest positions of every organization that are older than retention.
+// DeleteOldPings deletes the pings of every organization that are older than retention.
 func (s *Store) DeleteOldPings(ctx context.Context, retention time.Duration) error {
 	cutoff := s.now().Add(-retention)
 	for {
@@ -26,11 +26,9 @@ func (s *Store) DeleteOldPings(ctx context.Context, retention time.Duration) err
 			return err
 		}
 		if tag.RowsAffected() < pingDeletionBatchSize {
-			break
+			return nil
 		}
 	}
-	_, err := s.pool.Exec(ctx, `DELETE FROM worker_locations WHERE recorded_at < $1`, cutoff)
-	return err
 }
 
 // EndExpiredShifts ends the shifts whose end no phone reported, as after a sign-out with no connection.
