@@ -43,7 +43,8 @@ END;
 $$;
 
 CREATE TRIGGER jobs_insert_search AFTER INSERT ON jobs FOR EACH ROW EXECUTE FUNCTION store_job_search();
-CREATE TRIGGER jobs_update_search AFTER UPDATE ON jobs FOR EACH ROW
+CREATE TRIGGER jobs_update_search
+    AFTER UPDATE OF customer_name, address, town, postcode, contact_phone, assignee_id, scheduled_start ON jobs FOR EACH ROW
     WHEN (
         (OLD.customer_name, OLD.address, OLD.town, OLD.postcode, OLD.contact_phone, OLD.assignee_id, OLD.scheduled_start)
         IS DISTINCT FROM

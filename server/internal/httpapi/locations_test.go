@@ -135,7 +135,7 @@ func TestPingBelongsToTheSenderWhateverItsWorkerID(t *testing.T) {
 
 func TestPingsOfARevokedSessionAreNotStored(t *testing.T) {
 	f, recent := startShiftFixture(t)
-	f.dispatcher.Patch("/dispatch/workers/"+f.worker.ID.String(), testsupport.Object{"isActive": false}).RequireStatus(http.StatusOK)
+	f.deactivate(f.worker).RequireStatus(http.StatusOK)
 
 	f.worker.Post("/location/pings", []any{buildPing(1, recent)}).RequireProblem(domain.CodeUnauthenticated)
 

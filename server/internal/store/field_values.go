@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -70,8 +71,14 @@ func (tx *writeTx) queueFieldValues(values []api.FieldValue) {
 	if len(values) == 0 {
 		return
 	}
+	count := len(values)
+	jobIDs, keys, texts, times := make([]uuid.UUID, count), make([]string, count), make([]*string, count), make([]time.Time, count)
+	for index, value := range values {
+		jobIDs[index], keys[index], texts[index], times[index] = value.JobID, value.FieldKey, value.Value, value.UpdatedAt
+	}
 	tx.queue(`
 		INSERT INTO field_values (job_id, field_key, value, updated_at)
-		SELECT * FROM json_to_recordset($1) AS record ("jobId" uuid, "fieldKey" text, value text, "updatedAt" timestamptz)
-		ON CONFLICT (job_id, field_key) DO UPDATE SET value = excluded.value, updated_at = excluded.updated_at`, values)
+		SELECT * FROM unnest($1::uuid[], $2::text[], $3::text[], $4::timestamptz[])
+		ON CONFLICT (job_id, field_key) DO UPDATE SET value = excluded.value, updated_at = excluded.updated_at`,
+		jobIDs, keys, texts, times)
 }

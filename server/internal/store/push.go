@@ -137,6 +137,8 @@ func (tx *writeTx) queueReportLoads(push *domain.Push, entries []domain.Entry) {
 		func(report *api.ProgressReport) []any { return []any{&report.JobID, &report.ID, &report.IsApplied} },
 		func(report api.ProgressReport) {
 			push.Reports.IsApplied[domain.RecordRef{JobID: report.JobID, ID: report.ID}] = report.IsApplied
-		},
-		`SELECT job_id, id, is_applied FROM progress_reports WHERE job_id = ANY($1) AND id = ANY($2)`, jobIDs, reportIDs)
+		}, `
+		SELECT sent.*, is_applied FROM unnest($1::uuid[], $2::uuid[]) AS sent (job_id, id),
+			LATERAL (SELECT is_applied FROM progress_reports WHERE job_id = sent.job_id AND id = sent.id LIMIT 1) AS stored`,
+		jobIDs, reportIDs)
 }
