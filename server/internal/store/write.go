@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 
 	"fielddispatch/internal/domain"
 	"fielddispatch/internal/events"
@@ -17,7 +18,7 @@ type writeTx struct {
 	pgx.Tx
 	actor domain.Actor
 	now   time.Time
-	// pending holds statements that are sent together just before the commit.
+	// pending holds statements that are sent together by flush, or with the commit.
 	pending  pgx.Batch
 	jobs     map[uuid.UUID]*trackedJob
 	messages []events.Message
@@ -25,27 +26,39 @@ type writeTx struct {
 
 // write runs change in a transaction, saves the jobs that it changed, commits, and then publishes the events.
 func (s *Store) write(ctx context.Context, actor domain.Actor, change func(tx *writeTx) error) error {
-	transaction, err := s.pool.Begin(ctx)
+	connection, err := s.pool.Acquire(ctx)
 	if err != nil {
 		return err
 	}
-	// After a commit, the rollback does nothing; after a failed rollback, the pool discards the connection.
-	defer func() { _ = transaction.Rollback(ctx) }()
-
+	// The pool discards a connection that is still in a transaction, as after a panic or a failed rollback.
+	defer connection.Release()
+	transaction, err := connection.Begin(ctx)
+	if err != nil {
+		return err
+	}
 	tx := &writeTx{Tx: transaction, actor: actor, now: s.now(), jobs: map[uuid.UUID]*trackedJob{}}
-	if err := change(tx); err != nil {
-		return err
+	if err = change(tx); err == nil {
+		tx.queueJobChanges()
+		err = tx.flushAndCommit(ctx)
 	}
-	tx.queueJobChanges()
-	if err := tx.flush(ctx); err != nil {
-		return err
-	}
-	// A client that disconnects now must not leave a committed change without its events.
-	if err := tx.Commit(context.WithoutCancel(ctx)); err != nil {
+	if err != nil {
+		_ = transaction.Rollback(ctx)
 		return err
 	}
 	s.publisher.Publish(tx.messages...)
 	return nil
+}
+
+// flushAndCommit sends the pending statements and the commit in one round trip.
+func (tx *writeTx) flushAndCommit(ctx context.Context) error {
+	tx.pending.Queue(`COMMIT`).Exec(func(tag pgconn.CommandTag) error {
+		if tag.String() == "ROLLBACK" {
+			return pgx.ErrTxCommitRollback
+		}
+		return nil
+	})
+	// A client that disconnects now must not leave a committed change without its events.
+	return tx.flush(context.WithoutCancel(ctx))
 }
 
 // queue adds a statement to those that are sent in one round trip by flush or by the commit.
