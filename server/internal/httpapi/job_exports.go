@@ -35,11 +35,7 @@ func (s *Server) ExportJobs(ctx context.Context, request api.ExportJobsRequestOb
 		w.Header().Set("Content-Type", "text/csv; charset=utf-8")
 		w.Header().Set("Content-Disposition", fmt.Sprintf("attachment; filename=%q", fileName))
 		if err := s.writeJobs(ctx, w, filter, location, members); err != nil {
-			if ctx.Err() == nil {
-				s.logger.Error("job export failed", "error", err)
-			}
-			// The status is already sent. Breaking the connection keeps a partial file from passing as complete.
-			panic(http.ErrAbortHandler)
+			s.abortReply(ctx, err)
 		}
 		return nil
 	}), nil

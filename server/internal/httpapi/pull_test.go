@@ -1,12 +1,15 @@
 package httpapi_test
 
 import (
+	"bytes"
+	"net/http"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 
 	"fielddispatch/internal/api"
+	"fielddispatch/internal/domain"
 	"fielddispatch/internal/testsupport"
 )
 
@@ -125,6 +128,29 @@ func TestAFullPullHas200JobsAPage(t *testing.T) {
 	testsupport.RequireEqual(t, []bool{first.IsFullSync, first.StartsFullSync, first.HasMore}, []bool{true, true, true})
 	testsupport.RequireEqual(t, []bool{last.IsFullSync, last.StartsFullSync, last.HasMore}, []bool{true, false, false})
 	testsupport.RequireEqual(t, f.worker.Pull(last.Cursor).IsFullSync, false)
+}
+
+// makeJobUnreadable stores a time that the server cannot scan.
+func (f fixture) makeJobUnreadable(jobID uuid.UUID) {
+	f.server.Exec(`UPDATE jobs SET completed_at = 'infinity' WHERE id = $1`, jobID)
+}
+
+func TestAFailureBeforeTheFirstJobOfAPageIsAProblem(t *testing.T) {
+	f := startFixture(t)
+	f.makeJobUnreadable(f.company.CreateJob(f.worker).ID)
+
+	f.worker.Get("/sync").RequireProblem(domain.CodeInternal)
+}
+
+func TestAFailureAfterTheFirstJobsOfAPageBreaksTheConnection(t *testing.T) {
+	f := startFixture(t)
+	f.createFieldJobs(150)
+	f.makeJobUnreadable(f.company.CreateJob(f.worker).ID)
+
+	response, err := f.worker.TryRaw(http.MethodGet, "/sync", "", nil)
+
+	testsupport.RequireEqual(t, err != nil, true)
+	testsupport.RequireEqual(t, bytes.Contains(response.Body, []byte(`"cursor"`)), false)
 }
 
 func TestAJobReassignedBetweenThePagesOfAFullPullIsRemoved(t *testing.T) {

@@ -1,21 +1,41 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
+	"net/http"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
 )
 
+// pullReply is a response that reads its page while it is being written.
+type pullReply func(w http.ResponseWriter) error
+
+func (reply pullReply) VisitPullChangesResponse(w http.ResponseWriter) error {
+	return reply(w)
+}
+
 func (s *Server) PullChanges(ctx context.Context, request api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
+	return pullReply(func(w http.ResponseWriter) error {
+		writer := pageWriter{response: w}
+		err := s.writePage(ctx, &writer, request.Params)
+		if err != nil && writer.hasStarted() {
+			s.abortReply(ctx, err)
+		}
+		return err
+	}), nil
+}
+
+func (s *Server) writePage(ctx context.Context, writer *pageWriter, params api.PullChangesParams) error {
 	session := getExchange(ctx).session
-	cursor := domain.ParseCursor(domain.GetOrDefault(request.Params.Since, ""))
-	page, err := s.store.Pull(ctx, session, cursor)
-	if err != nil {
-		return nil, err
+	cursor := domain.ParseCursor(domain.GetOrDefault(params.Since, ""))
+	page, readErr := s.store.Pull(ctx, session, cursor, writer.sendJobs)
+	if err := cmp.Or(readErr, writer.waitForJobs()); err != nil {
+		return err
 	}
-	s.store.RecordPhoneState(session, cursor, request.Params.PendingCount, request.Params.FailedCount)
-	return api.PullChanges200JSONResponse(page), nil
+	s.store.RecordPhoneState(session, cursor, params.PendingCount, params.FailedCount)
+	return writer.finish(page)
 }
 
 func (s *Server) PushOutbox(ctx context.Context, request api.PushOutboxRequestObject) (api.PushOutboxResponseObject, error) {

@@ -1,6 +1,7 @@
 package store
 
 import (
+	"cmp"
 	"context"
 	"time"
 
@@ -14,6 +15,10 @@ const selectFieldValues = `SELECT job_id, field_key, value, updated_at FROM fiel
 
 func getFieldValueTargets(value *api.FieldValue) []any {
 	return []any{&value.JobID, &value.FieldKey, &value.Value, &value.UpdatedAt}
+}
+
+func compareFieldKeys(first, second api.FieldValue) int {
+	return cmp.Compare(first.FieldKey, second.FieldKey)
 }
 
 // SetFieldValue sets a field of an active job on behalf of a dispatcher.

@@ -2,6 +2,7 @@ package store
 
 import (
 	"context"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -14,6 +15,10 @@ import (
 
 const (
 	pullPageSize = 200
+	// pullChunkSize is the number of jobs that Pull reads before it passes them on.
+	pullChunkSize = 40
+	// MaxPullChunkCount is the number of chunks in a full page.
+	MaxPullChunkCount = (pullPageSize + pullChunkSize - 1) / pullChunkSize
 	// closedJobWindow is how long a closed job stays in a full pull.
 	closedJobWindow = 90 * 24 * time.Hour
 )
@@ -44,14 +49,19 @@ type feedRow struct {
 
 // Pull returns the next page of the session's change feed after cursor.
 // If cursor is at the head that authentication read, it makes no query.
-func (s *Store) Pull(ctx context.Context, session domain.Session, cursor domain.Cursor) (api.SyncPage, error) {
+//
+// The page's jobs go to handleJobs instead, in chunks and in order, while PostgreSQL reads the next ones.
+// handleJobs must not block, because Pull holds a connection.
+func (s *Store) Pull(
+	ctx context.Context, session domain.Session, cursor domain.Cursor, handleJobs func(jobs []api.Job),
+) (api.SyncPage, error) {
 	session.SyncHead.CanSendEmail = s.canSendEmail
 	if cursor == session.SyncHead.EndCursor() {
 		return s.createEmptyPage(session.SyncHead), nil
 	}
 	var page api.SyncPage
 	err := pgx.BeginTxFunc(ctx, s.pool, pullTxOptions, func(tx pgx.Tx) (err error) {
-		page, err = s.readPage(ctx, tx, session.Actor, cursor)
+		page, err = s.readPage(ctx, tx, session.Actor, cursor, handleJobs)
 		return err
 	})
 	return page, err
@@ -69,7 +79,9 @@ func (s *Store) createEmptyPage(head domain.SyncHead) api.SyncPage {
 }
 
 // readPage reads the head again, because the counter and the rows must come from one snapshot.
-func (s *Store) readPage(ctx context.Context, tx pgx.Tx, actor domain.Actor, cursor domain.Cursor) (api.SyncPage, error) {
+func (s *Store) readPage(
+	ctx context.Context, tx pgx.Tx, actor domain.Actor, cursor domain.Cursor, handleJobs func(jobs []api.Job),
+) (api.SyncPage, error) {
 	head, err := queryOne(ctx, tx, getSyncHeadTargets,
 		`SELECT `+syncHeadColumns+` FROM workers `+syncHeadJoins+` WHERE workers.id = $1`, actor.WorkerID)
 	if err != nil {
@@ -96,7 +108,12 @@ func (s *Store) readPage(ctx context.Context, tx pgx.Tx, actor domain.Actor, cur
 	if cursor.DataVersion != head.DataVersion || cursor.CanSendEmail != head.CanSendEmail {
 		s.queueOrganizationData(&batch, actor.OrgID, &page)
 	}
-	err = readPageJobs(ctx, tx, &batch, actor.OrgID, rows, &page)
+	var jobIDs []uuid.UUID
+	jobIDs, page.RemovedJobIds = splitFeed(rows)
+	for chunk := range slices.Chunk(jobIDs, pullChunkSize) {
+		queueWholeJobs(&batch, actor.OrgID, chunk, handleJobs)
+	}
+	err = tx.SendBatch(ctx, &batch).Close()
 	return page, err
 }
 
@@ -112,25 +129,16 @@ func (s *Store) readFeed(ctx context.Context, tx pgx.Tx, cursor domain.Cursor) (
 		cursor.WorkerID, cursor.Counter, cursor.FullSyncCounter, s.now().Add(-closedJobWindow), pullPageSize+1)
 }
 
-// readPageJobs adds the queries for the jobs of rows to batch, sends it, and fills page.
-func readPageJobs(ctx context.Context, tx pgx.Tx, batch *pgx.Batch, orgID uuid.UUID, rows []feedRow, page *api.SyncPage) error {
-	jobIDs := make([]uuid.UUID, 0, len(rows))
+func splitFeed(rows []feedRow) (changedJobIDs, removedJobIDs []uuid.UUID) {
+	removedJobIDs = []uuid.UUID{}
 	for _, row := range rows {
 		if row.isRemoved {
-			page.RemovedJobIds = append(page.RemovedJobIds, row.jobID)
+			removedJobIDs = append(removedJobIDs, row.jobID)
 		} else {
-			jobIDs = append(jobIDs, row.jobID)
+			changedJobIDs = append(changedJobIDs, row.jobID)
 		}
 	}
-	jobs := queueWholeJobs(batch, orgID, jobIDs)
-	if err := tx.SendBatch(ctx, batch).Close(); err != nil {
-		return err
-	}
-	page.Jobs = make([]api.Job, len(jobIDs))
-	for index, jobID := range jobIDs {
-		page.Jobs[index] = *jobs[jobID]
-	}
-	return nil
+	return changedJobIDs, removedJobIDs
 }
 
 func (s *Store) queueOrganizationData(batch *pgx.Batch, orgID uuid.UUID, page *api.SyncPage) {

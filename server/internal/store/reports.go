@@ -1,33 +1,55 @@
 package store
 
 import (
+	"cmp"
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/domain"
 )
 
-// selectReports returns the query for the reports that meet condition, oldest first.
-// It reads each distinct author once, by key: a plain join looks one up for each report, or hashes every account.
-func selectReports(condition string) string {
-	return `
-		WITH reports AS MATERIALIZED (
-			SELECT * FROM progress_reports WHERE ` + condition + `
-		), authors AS MATERIALIZED (
-			SELECT id, display_name, role FROM workers WHERE id = ANY(ARRAY(SELECT DISTINCT author_id FROM reports))
-		)
-		SELECT reports.id, job_id, author_id, display_name, role, note, status_from, status_to,
-			created_at, lat, lng, is_applied
-		FROM reports JOIN authors ON authors.id = author_id ORDER BY created_at, arrival_order`
+type storedReport struct {
+	api.ProgressReport
+	arrivalOrder int64
 }
 
-func getReportTargets(report *api.ProgressReport) []any {
+func getStoredReportTargets(report *storedReport) []any {
 	return []any{
-		&report.ID, &report.JobID, &report.AuthorID, &report.AuthorName, &report.AuthorRole, &report.Note,
-		&report.StatusFrom, &report.StatusTo, &report.CreatedAt, &report.Lat, &report.Lng, &report.IsApplied,
+		&report.ID, &report.JobID, &report.AuthorID, &report.Note, &report.StatusFrom, &report.StatusTo,
+		&report.CreatedAt, &report.Lat, &report.Lng, &report.IsApplied, &report.arrivalOrder,
 	}
+}
+
+func compareReports(first, second *storedReport) int {
+	return cmp.Or(first.CreatedAt.Compare(second.CreatedAt), cmp.Compare(first.arrivalOrder, second.arrivalOrder))
+}
+
+// queueReportReads passes the reports of jobIDs to handle, oldest first.
+// It joins the authors and sorts in Go, because PostgreSQL takes as long for that as for reading the rows.
+func queueReportReads(batch *pgx.Batch, jobIDs []uuid.UUID, handle func(report api.ProgressReport)) {
+	authors := map[uuid.UUID]api.Worker{}
+	queueQuery(batch, getWorkerTargets, func(author api.Worker) { authors[author.ID] = author }, `
+		SELECT `+workerColumns+` FROM workers
+		WHERE id = ANY(ARRAY(SELECT DISTINCT author_id FROM progress_reports WHERE job_id = ANY($1)))`, jobIDs)
+	var reports []*storedReport
+	queueQuery(batch, getStoredReportTargets, func(report storedReport) { reports = append(reports, &report) }, `
+		SELECT id, job_id, author_id, note, status_from, status_to, created_at, lat, lng, is_applied, arrival_order
+		FROM progress_reports WHERE job_id = ANY($1)`, jobIDs)
+	afterLastQuery(batch, func() {
+		slices.SortFunc(reports, compareReports)
+		for _, report := range reports {
+			handle(addAuthor(report.ProgressReport, authors[report.AuthorID]))
+		}
+	})
+}
+
+func addAuthor(report api.ProgressReport, author api.Worker) api.ProgressReport {
+	report.AuthorName, report.AuthorRole = author.DisplayName, author.Role
+	return report
 }
 
 // CreateNote adds a dispatcher's note to a job's log, whatever the job's status.
@@ -43,8 +65,8 @@ func (s *Store) CreateNote(ctx context.Context, actor domain.Actor, jobID uuid.U
 		}
 		report = domain.NewDispatcherReport(actor, job, note, tx.now)
 		tx.queueReports([]api.ProgressReport{report})
-		queueQuery(&tx.pending, getReportTargets, func(stored api.ProgressReport) { report = stored },
-			selectReports(`job_id = $1 AND id = $2`), jobID, report.ID)
+		queueQuery(&tx.pending, getWorkerTargets, func(author api.Worker) { report = addAuthor(report, author) },
+			`SELECT `+workerColumns+` FROM workers WHERE id = $1`, actor.WorkerID)
 		job.MarkChanged()
 		return nil
 	})

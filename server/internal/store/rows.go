@@ -43,6 +43,19 @@ func queueQuery[T any](batch *pgx.Batch, getTargets scanTargets[T], handle func(
 	batch.Queue(sql, args...).Query(func(rows pgx.Rows) error { return forEachRow(rows, getTargets, handle) })
 }
 
+// afterLastQuery calls done once the latest query that queueQuery added to batch has delivered its rows.
+func afterLastQuery(batch *pgx.Batch, done func()) {
+	query := batch.QueuedQueries[batch.Len()-1]
+	readRows := query.Fn
+	query.Fn = func(results pgx.BatchResults) error {
+		if err := readRows(results); err != nil {
+			return err
+		}
+		done()
+		return nil
+	}
+}
+
 // getValueTarget is the scanTargets function of a query with one column.
 func getValueTarget[T any](value *T) []any {
 	return []any{value}

@@ -96,6 +96,14 @@ func (c *Client) Do(method, path string, body any) Response {
 
 // DoRaw sends body as it is.
 func (c *Client) DoRaw(method, path, contentType string, body io.Reader) Response {
+	c.server.t.Helper()
+	response, err := c.TryRaw(method, path, contentType, body)
+	RequireNoError(c.server.t, err)
+	return response
+}
+
+// TryRaw is DoRaw for a request whose connection may break.
+func (c *Client) TryRaw(method, path, contentType string, body io.Reader) (Response, error) {
 	t := c.server.t
 	t.Helper()
 	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, body)
@@ -108,11 +116,12 @@ func (c *Client) DoRaw(method, path, contentType string, body io.Reader) Respons
 		request.Header.Set("Authorization", "Bearer "+c.IssueAccessToken())
 	}
 	response, err := http.DefaultClient.Do(request)
-	RequireNoError(t, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer response.Body.Close()
 	content, err := io.ReadAll(response.Body)
-	RequireNoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}, err
 }
 
 // RequireStatus stops the test unless the reply has the expected status.
