@@ -8,7 +8,7 @@ pg.defaults.user ??= os.userInfo().username;
 
 const UNDEFINED_DATABASE_CODE = '3D000';
 
-const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres';
+const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL ?? 'postgres://localhost:5432/postgres?sslmode=disable';
 
 export function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));

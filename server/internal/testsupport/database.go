@@ -22,7 +22,7 @@ import (
 	"fielddispatch/migrations"
 )
 
-const defaultAdminURL = "postgres://localhost:5432/postgres"
+const defaultAdminURL = "postgres://localhost:5432/postgres?sslmode=disable"
 
 // CreateDatabase returns the URL of a new, migrated database, which is dropped when the test ends.
 func CreateDatabase(t testing.TB) string {
