@@ -23,17 +23,16 @@ const insertPings = `
 		WHERE sessions.id = $1 AND expires_at > $2
 	), inserted AS (
 		INSERT INTO location_pings (worker_id, id, recorded_at, lat, lng, accuracy_m, battery_pct)
-		SELECT sender.id, ping.*
-		FROM sender, unnest($3::uuid[], $4::timestamptz[], $5::float8[], $6::float8[], $7::float8[], $8::smallint[]) AS ping
-		WHERE role = 'worker'
+		SELECT id, unnest($3::uuid[]), unnest($4::timestamptz[]),
+			unnest($5::float8[]), unnest($6::float8[]), unnest($7::float8[]), unnest($8::smallint[])
+		FROM sender WHERE role = 'worker'
 		ON CONFLICT DO NOTHING
 		RETURNING id, recorded_at
-	), newest AS (
-		SELECT * FROM inserted ORDER BY recorded_at DESC LIMIT 1
 	)
 	SELECT id, org_id, role, (
-		SELECT id FROM newest WHERE sharing_location AND recorded_at > ALL (
-			SELECT recorded_at FROM location_pings WHERE worker_id = sender.id ORDER BY recorded_at DESC LIMIT 1))
+		SELECT id FROM inserted WHERE sharing_location AND recorded_at > coalesce((
+			SELECT recorded_at FROM location_pings WHERE worker_id = sender.id ORDER BY recorded_at DESC LIMIT 1), '-infinity')
+		ORDER BY recorded_at DESC LIMIT 1)
 	FROM sender`
 
 // CreatePings stores the valid items of a batch, and returns the number of invalid ones.
