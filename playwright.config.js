@@ -42,5 +42,12 @@ export default defineConfig({
       timeout: CAPTURE_TIMEOUT_MS,
       use: withConsole,
     },
+    {
+      name: 'timing',
+      testMatch: 'timing/*.timing.js',
+      dependencies: ['build-preview', 'build-console'],
+      timeout: CAPTURE_TIMEOUT_MS,
+      use: withConsole,
+    },
   ],
 });
