@@ -1,3 +1,4 @@
+import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { createFakeDeviceAdapters } from './device';
 import { createFakeLocationAdapters } from './location';
 import { createFakeMediaAdapters } from './media';
@@ -5,6 +6,7 @@ import { createFakePlatformAdapters } from './platform';
 
 /** Returns the adapters of the browser preview: fakes for what a browser lacks, and the real ones otherwise. */
 export function createFakeAdapters() {
+  keepCoveredScreensLaidOut();
   return {
     ...createFakePlatformAdapters(),
     ...createFakeDeviceAdapters(),
