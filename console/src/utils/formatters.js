@@ -1,6 +1,6 @@
 import { formatMoney } from '@/domain/money';
 
-import { getDay, MINUTE_MS } from './zonedTime';
+import { MINUTE_MS } from './zonedTime';
 
 const TIME = { hour: 'numeric', minute: '2-digit' };
 const DATE = { year: 'numeric', month: 'short', day: 'numeric' };
@@ -16,6 +16,8 @@ export function createFormatters({ locale, timeZone }) {
   const timeFormat = createFormat(TIME);
   const formatTime = createFormatter(TIME);
   const formatShortDateTime = createFormatter({ ...SHORT_DATE, ...TIME });
+  const formatDate = createFormatter(DATE);
+  const isSameDay = (first, second) => formatDate(first) === formatDate(second);
 
   return {
     locale,
@@ -24,7 +26,7 @@ export function createFormatters({ locale, timeZone }) {
     formatMoney: (minorUnits, currency) => formatMoney(minorUnits, currency, locale),
     formatTime,
     formatHour: createFormatter({ hour: 'numeric' }),
-    formatDate: createFormatter(DATE),
+    formatDate,
     formatShortDate: createFormatter({ weekday: 'short', ...SHORT_DATE }),
     formatDateTime: createFormatter({ ...DATE, ...TIME }),
     /** Formats a `YYYY-MM-DD` day, which is the same in every time zone. */
@@ -32,14 +34,13 @@ export function createFormatters({ locale, timeZone }) {
     formatDayHeading: createFormatter({ weekday: 'long', ...SHORT_DATE, timeZone: 'UTC' }),
 
     /** Formats the time, with the date unless the instant is on the same day as `now`. */
-    formatRecentTime: (instant, now) =>
-      getDay(instant, timeZone) === getDay(now, timeZone) ? formatTime(instant) : formatShortDateTime(instant),
+    formatRecentTime: (instant, now) => (isSameDay(instant, now) ? formatTime(instant) : formatShortDateTime(instant)),
 
     /** Formats a job's scheduled window, such as "9:00 – 10:30 AM". */
     formatTimeWindow({ scheduledStart, durationMin }) {
       const start = new Date(scheduledStart);
       const end = new Date(start.getTime() + durationMin * MINUTE_MS);
-      return getDay(start, timeZone) === getDay(end, timeZone)
+      return isSameDay(start, end)
         ? timeFormat.formatRange(start, end)
         : `${formatTime(start)} – ${formatShortDateTime(end)}`;
     },
