@@ -47,11 +47,10 @@ export function createQueryCache(account) {
     queryClient,
     /** Updates the cache after each write, touching only the changed jobs. Returns the function that stops this. */
     followStore: () =>
-      account?.jobs.subscribe((change) =>
-        Promise.all([
-          updateJobIndex(queryClient, account.jobs, change.jobIds),
-          reloadQueries(queryClient, ({ queryKey }) => isQueryAffected(queryKey, change)),
-        ]),
-      ),
+      account?.jobs.subscribe(async (change) => {
+        // An open job covers the list, so it is read and rendered first.
+        await reloadQueries(queryClient, ({ queryKey }) => isQueryAffected(queryKey, change));
+        await updateJobIndex(queryClient, account.jobs, change.jobIds);
+      }),
   };
 }
