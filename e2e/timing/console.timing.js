@@ -23,12 +23,13 @@ async function createDay(company, workerCount) {
 for (const workerCount of [5, 100]) {
   test(`console with ${workerCount} workers`, async ({ consolePage: page, company }) => {
     await createDay(company, workerCount);
+    const timeline = page.getByRole('group', { name: 'Timeline' });
     const click = (locator, text) => measureInput(page, () => locator.click(), text);
     const openPage = (name, text) => click(page.getByRole('link', { name, exact: true }), text);
 
     await printStepTimes(`Console, ${workerCount} workers with ${JOBS_PER_WORKER} jobs each`, {
       'Load the board': () => measureLoad(page, `/board?date=${DAY}`, 'Customer 0x0 Ltd'),
-      'Open a job’s menu': () => click(getButton(page, /^Customer 0x1 Ltd/), 'Move to next day'),
+      'Open a job’s menu': () => click(getButton(timeline, /^Customer 0x1 Ltd/), 'Move to next day'),
       async 'Go to the next day'() {
         await page.keyboard.press('Escape');
         return click(getButton(page, 'Next day'), 'Customer 0x0 Ltd');
