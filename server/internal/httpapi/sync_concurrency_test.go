@@ -1,6 +1,8 @@
 package httpapi_test
 
 import (
+	"context"
+	"errors"
 	"math/rand/v2"
 	"net/http"
 	"sync"
@@ -8,6 +10,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 
 	"fielddispatch/internal/api"
 	"fielddispatch/internal/testsupport"
@@ -54,6 +57,26 @@ func TestATransactionThatCommitsAfterALaterOneIsDeliveredByTheNextPull(t *testin
 
 	testsupport.RequireEqual(t, listPulledJobIDs(pageBetweenCommits), []uuid.UUID{fastJob.ID})
 	testsupport.RequireEqual(t, listPulledJobIDs(f.worker.Pull(pageBetweenCommits.Cursor)), []uuid.UUID{slowJob.ID})
+}
+
+func TestADispatchersWriteThatIsCancelledDuringALockWaitIsNotStored(t *testing.T) {
+	f := startFixture(t)
+	job := f.company.CreateJob(f.worker)
+	unlock := f.server.LockTable("progress_reports")
+	ctx, cancel := context.WithCancel(t.Context())
+	var request errgroup.Group
+	request.Go(func() error {
+		_, err := f.server.Store.CreateNote(ctx, f.dispatcher.Actor(), job.ID, "Timed out")
+		return err
+	})
+	f.server.WaitForBlockedQuery()
+
+	cancel()
+	err := request.Wait()
+	unlock()
+
+	testsupport.RequireEqual(t, errors.Is(err, context.Canceled), true)
+	testsupport.RequireEqual(t, f.worker.Pull("").Jobs[0].Reports, job.Reports)
 }
 
 func TestTheCursorLosesNoJobUnderConcurrentWriters(t *testing.T) {

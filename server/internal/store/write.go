@@ -39,7 +39,7 @@ func (s *Store) write(ctx context.Context, actor domain.Actor, change func(tx *w
 	tx := &writeTx{Tx: transaction, actor: actor, now: s.now(), jobs: map[uuid.UUID]*trackedJob{}}
 	if err = change(tx); err == nil {
 		tx.queueJobChanges()
-		err = tx.flushAndCommit(ctx)
+		err = tx.commit(ctx)
 	}
 	if err != nil {
 		_ = transaction.Rollback(ctx)
@@ -49,8 +49,15 @@ func (s *Store) write(ctx context.Context, actor domain.Actor, change func(tx *w
 	return nil
 }
 
-// flushAndCommit sends the pending statements and the commit in one round trip.
-func (tx *writeTx) flushAndCommit(ctx context.Context) error {
+// commit sends the pending statements and the commit in one round trip, which ctx cannot cancel.
+// That suits a worker's writes, which are idempotent. A dispatcher's statements go first, in a round trip of their own:
+// a request that times out while it waits for a lock must not commit, or its retry would double it.
+func (tx *writeTx) commit(ctx context.Context) error {
+	if tx.actor.IsDispatcher() {
+		if err := tx.flush(ctx); err != nil {
+			return err
+		}
+	}
 	tx.pending.Queue(`COMMIT`).Exec(func(tag pgconn.CommandTag) error {
 		if tag.String() == "ROLLBACK" {
 			return pgx.ErrTxCommitRollback
