@@ -53,11 +53,15 @@ func (s *Server) recoverPanic(next http.Handler) http.Handler {
 			case http.ErrAbortHandler:
 				panic(value)
 			default:
-				s.writeProblem(w, r, fmt.Errorf("panic: %v\n%s", value, debug.Stack()))
+				s.writeProblem(w, r, describePanic(value))
 			}
 		}()
 		next.ServeHTTP(w, r)
 	})
+}
+
+func describePanic(value any) error {
+	return fmt.Errorf("panic: %v\n%s", value, debug.Stack())
 }
 
 func getRoutePattern(r *http.Request) string {

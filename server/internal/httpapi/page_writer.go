@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bufio"
+	"cmp"
 	"net/http"
 
 	"github.com/goccy/go-json"
@@ -12,7 +13,6 @@ import (
 )
 
 // pageWriter writes a SyncPage. It encodes and compresses the first jobs while the store reads the later ones.
-// Call sendJobs any number of times, then waitForJobs, then finish.
 type pageWriter struct {
 	response http.ResponseWriter
 	// body and chunks are nil until the first jobs arrive. body keeps a write error until its Flush.
@@ -20,6 +20,8 @@ type pageWriter struct {
 	chunks chan []api.Job
 	group  errgroup.Group
 }
+
+type pageReader func(sendJobs func(jobs []api.Job)) (api.SyncPage, error)
 
 // pageWithoutJobs omits the property jobs, because its own field hides that of SyncPage.
 type pageWithoutJobs struct {
@@ -32,6 +34,29 @@ func (p *pageWriter) hasStarted() bool {
 	return p.chunks != nil
 }
 
+// write writes the page that readPage returns, with the jobs that readPage passes to sendJobs.
+func (p *pageWriter) write(readPage pageReader) error {
+	page, err := p.streamJobs(readPage)
+	if err != nil {
+		return err
+	}
+	if !p.hasStarted() {
+		return api.PullChanges200JSONResponse(page).VisitPullChangesResponse(p.response)
+	}
+	return p.writeOtherProperties(page)
+}
+
+// streamJobs waits for its goroutine even after a panic, because the response is not valid once the handler returns.
+func (p *pageWriter) streamJobs(readPage pageReader) (page api.SyncPage, err error) {
+	defer func() {
+		if p.hasStarted() {
+			close(p.chunks)
+			err = cmp.Or(err, p.group.Wait())
+		}
+	}()
+	return readPage(p.sendJobs)
+}
+
 // sendJobs never blocks, however slowly the client reads.
 func (p *pageWriter) sendJobs(jobs []api.Job) {
 	if !p.hasStarted() {
@@ -42,7 +67,13 @@ func (p *pageWriter) sendJobs(jobs []api.Job) {
 	p.chunks <- jobs
 }
 
-func (p *pageWriter) writeJobs() error {
+func (p *pageWriter) writeJobs() (err error) {
+	// recoverPanic does not cover this goroutine.
+	defer func() {
+		if value := recover(); value != nil {
+			err = describePanic(value)
+		}
+	}()
 	encoder := json.NewEncoder(p.body)
 	prefix := `{"jobs":[`
 	for jobs := range p.chunks {
@@ -57,18 +88,8 @@ func (p *pageWriter) writeJobs() error {
 	return nil
 }
 
-func (p *pageWriter) waitForJobs() error {
-	if p.hasStarted() {
-		close(p.chunks)
-	}
-	return p.group.Wait()
-}
-
-// finish writes the other properties of page. The cursor is among them, so an interrupted reply never holds one.
-func (p *pageWriter) finish(page api.SyncPage) error {
-	if !p.hasStarted() {
-		return api.PullChanges200JSONResponse(page).VisitPullChangesResponse(p.response)
-	}
+// writeOtherProperties includes the cursor, so an interrupted reply never holds one.
+func (p *pageWriter) writeOtherProperties(page api.SyncPage) error {
 	object, err := json.Marshal(pageWithoutJobs{SyncPage: page})
 	if err != nil {
 		return err

@@ -1,7 +1,6 @@
 package httpapi
 
 import (
-	"cmp"
 	"context"
 	"net/http"
 
@@ -17,25 +16,23 @@ func (reply pullReply) VisitPullChangesResponse(w http.ResponseWriter) error {
 }
 
 func (s *Server) PullChanges(ctx context.Context, request api.PullChangesRequestObject) (api.PullChangesResponseObject, error) {
+	session := getExchange(ctx).session
+	cursor := domain.ParseCursor(domain.GetOrDefault(request.Params.Since, ""))
+	readPage := func(sendJobs func(jobs []api.Job)) (api.SyncPage, error) {
+		page, err := s.store.Pull(ctx, session, cursor, sendJobs)
+		if err == nil {
+			s.store.RecordPhoneState(session, cursor, request.Params.PendingCount, request.Params.FailedCount)
+		}
+		return page, err
+	}
 	return pullReply(func(w http.ResponseWriter) error {
 		writer := pageWriter{response: w}
-		err := s.writePage(ctx, &writer, request.Params)
+		err := writer.write(readPage)
 		if err != nil && writer.hasStarted() {
 			s.abortReply(ctx, err)
 		}
 		return err
 	}), nil
-}
-
-func (s *Server) writePage(ctx context.Context, writer *pageWriter, params api.PullChangesParams) error {
-	session := getExchange(ctx).session
-	cursor := domain.ParseCursor(domain.GetOrDefault(params.Since, ""))
-	page, readErr := s.store.Pull(ctx, session, cursor, writer.sendJobs)
-	if err := cmp.Or(readErr, writer.waitForJobs()); err != nil {
-		return err
-	}
-	s.store.RecordPhoneState(session, cursor, params.PendingCount, params.FailedCount)
-	return writer.finish(page)
 }
 
 func (s *Server) PushOutbox(ctx context.Context, request api.PushOutboxRequestObject) (api.PushOutboxResponseObject, error) {
