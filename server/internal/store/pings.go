@@ -30,7 +30,7 @@ const insertPings = `
 		RETURNING id, recorded_at
 	)
 	SELECT id, org_id, role, (
-		SELECT id FROM inserted WHERE sharing_location AND recorded_at > coalesce((
+		SELECT id FROM inserted WHERE sharing_location AND recorded_at >= coalesce((
 			SELECT recorded_at FROM location_pings WHERE worker_id = sender.id ORDER BY recorded_at DESC LIMIT 1), '-infinity')
 		ORDER BY recorded_at DESC LIMIT 1)
 	FROM sender`
